@@ -1,6 +1,7 @@
 export * from './api';
 export * from './checked';
 export * from './documentTypes';
+export * from './files';
 export * from './form/check';
 export * from './form/definition';
 export * from './form/labels';
