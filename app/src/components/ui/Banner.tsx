@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, tones, type ColorName, type Tone } from '@/constants/theme';
+import { Button, type Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const marks: Record<Tone, { name: IconName; color: ColorName }> = {
+  neutral: { name: 'information-circle-outline', color: 'secondary' },
+  teal: { name: 'information-circle-outline', color: 'tealText' },
+  info: { name: 'information-circle-outline', color: 'info' },
+  success: { name: 'checkmark-circle-outline', color: 'success' },
+  warning: { name: 'warning-outline', color: 'warning' },
+  danger: { name: 'alert-circle-outline', color: 'danger' },
+};
+
+interface BannerProps {
+  message?: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function Banner({ message, title, tone = 'info', icon, action, children, testID }: BannerProps): ReactElement {
+  return (
+    <View
+      testID={testID}
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: tones[tone].tint }]}
+    >
+      <Icon name={icon ?? marks[tone].name} color={marks[tone].color} />
+      <View style={styles.text}>
+        {title ? (
+          <Text variant="label" bold color={marks[tone].color}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? (
+          <Text variant="detail" color="ink">
+            {message}
+          </Text>
+        ) : null}
+        {children}
+        {action && <Button {...action} variant="secondary" compact style={styles.action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', gap: 10, padding: space.md, borderRadius: radius.field },
+  text: { flex: 1, gap: 2 },
+  action: { marginTop: 6 },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radius, space, tones, type Tone } from '@/constants/theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface CardProps {
+  title?: string;
+  subtitle?: string;
+  action?: ReactNode;
+  onPress?: () => void;
+  label?: string;
+  tone?: Tone;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function Card({
+  title,
+  subtitle,
+  action,
+  onPress,
+  label,
+  tone,
+  style,
+  children,
+  testID,
+}: CardProps): ReactElement {
+  const box = [styles.card, tone && { borderColor: tones[tone].text }, style];
+  const content = (
+    <>
+      {title ? (
+        <View style={styles.head}>
+          <View style={styles.titles}>
+            <Text variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            {subtitle ? <Text variant="detail">{subtitle}</Text> : null}
+          </View>
+          {action}
+        </View>
+      ) : null}
+      {children}
+    </>
+  );
+  return onPress ? (
+    <Touchable testID={testID} aria-label={label} onPress={onPress} style={box}>
+      {content}
+    </Touchable>
+  ) : (
+    <View testID={testID} style={box}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.page,
+  },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md, rowGap: space.sm },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },
+  title: { fontSize: 16, lineHeight: 22 },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { space } from '@/constants/theme';
+import { ScreenFrame, useColumn, type FrameProps } from './ScreenFrame';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface ListScreenProps<Item> extends FrameProps {
+  list: FlatListProps<Item>;
+  onRefresh?: () => unknown;
+}
+
+export function ListScreen<Item>({ list, onRefresh, children, ...frame }: ListScreenProps<Item>): ReactElement {
+  const column = useColumn(frame.width);
+  const refreshControl = usePullToRefresh(onRefresh);
+  return (
+    <ScreenFrame {...frame}>
+      <FlatList
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        {...list}
+        contentContainerStyle={[column, styles.content, list.contentContainerStyle]}
+      />
+      {children}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.xxl },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius } from '@/constants/theme';
+
+export function ProgressBar({ value, label, testID }: { value: number; label: string; testID?: string }): ReactElement {
+  const percent = Math.round(Math.min(1, Math.max(0, value)) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      testID={testID}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 6, overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.hairline },
+  fill: { height: 6, borderRadius: radius.pill, backgroundColor: colors.teal },
+});

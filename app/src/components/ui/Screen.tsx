@@ -1,0 +1,49 @@
+import type { ReactElement, Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { ScreenFrame, useColumn, type FrameProps } from './ScreenFrame';
+import { usePullToRefresh } from './usePullToRefresh';
+
+export interface ScreenProps extends FrameProps {
+  onRefresh?: () => unknown;
+  scroll?: boolean;
+  padded?: boolean;
+  centered?: boolean;
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function Screen({
+  onRefresh,
+  scroll = true,
+  padded = true,
+  centered,
+  scrollRef,
+  children,
+  ...frame
+}: ScreenProps): ReactElement {
+  const column = useColumn(frame.width);
+  const refreshControl = usePullToRefresh(onRefresh);
+  return (
+    <ScreenFrame {...frame}>
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.content, padded && styles.padded, centered && styles.centered]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fill]}>{children}</View>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.lg, paddingBottom: space.xxl },
+  padded: { paddingHorizontal: space.gutter, paddingTop: space.sm },
+  centered: { justifyContent: 'center' },
+});

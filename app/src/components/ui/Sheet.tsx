@@ -1,0 +1,120 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, sizes, space } from '@/constants/theme';
+import { useCommonText } from '@/i18n/common';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  wide?: boolean;
+  children?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  testID?: string;
+}
+
+/** The frame that dialogs and confirmations share: it rises from a phone's lower edge and floats on larger screens. */
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  wide,
+  children,
+  scrollRef,
+  testID,
+  above,
+}: SheetProps & { above?: ReactNode }): ReactElement {
+  const t = useCommonText();
+  const insets = useSafeAreaInsets();
+  const floating = useWindowDimensions().width >= 600;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.stage, { paddingTop: insets.top + space.xxl }, floating && styles.centred]}>
+          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View
+            testID={testID}
+            style={[styles.sheet, floating ? [styles.floating, wide && styles.wide] : { paddingBottom: insets.bottom }]}
+          >
+            <View style={styles.head}>
+              <Text variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" color="secondary" label={t('close')} onPress={onClose} />
+            </View>
+            {children ? (
+              <ScrollView
+                ref={scrollRef}
+                keyboardShouldPersistTaps="handled"
+                style={styles.scroller}
+                contentContainerStyle={styles.body}
+              >
+                {children}
+              </ScrollView>
+            ) : null}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      {above}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, justifyContent: 'flex-end' },
+  centred: { alignItems: 'center', justifyContent: 'center', paddingBottom: space.xxl, paddingHorizontal: space.xxl },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    overflow: 'hidden',
+    backgroundColor: colors.page,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  floating: {
+    maxWidth: 480,
+    borderRadius: radius.dialog,
+    borderTopLeftRadius: radius.dialog,
+    borderTopRightRadius: radius.dialog,
+  },
+  wide: { maxWidth: sizes.column },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+  },
+  title: { flex: 1 },
+  scroller: { flexGrow: 0 },
+  body: { gap: space.lg, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.xl },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+});
