@@ -49,6 +49,7 @@ export const documentRoutes = {
   reuseDocuments: route<Page<Document>>()('POST', '/applications/:id/documents/reuse', {
     body: z.object({ documentIds: z.array(fields.id).min(1).max(60) }),
   }),
+  listReusableDocuments: route<Page<Document>>()('GET', '/applications/:id/documents/reusable'),
   deleteDocument: route()('DELETE', '/documents/:id'),
   // The student, or that foundation's staff.
   getDocumentLink: route<DocumentLink>()('GET', '/documents/:id/link'),

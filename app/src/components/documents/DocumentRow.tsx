@@ -1,0 +1,52 @@
+import { formatFileSize, type Document } from '@scholarship/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { colors, radius, space } from '@/constants/theme';
+import { useDocumentText } from '@/i18n/documents';
+import { useLanguage } from '@/i18n/language';
+import { DocumentThumbnail } from './Thumbnail';
+
+interface Props {
+  document: Document;
+  onOpen: (document: Document) => void;
+  selected?: boolean;
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+export function DocumentRow({ document, onOpen, selected, action, children }: Props): ReactElement {
+  const t = useDocumentText();
+  const language = useLanguage();
+  return (
+    <View style={rowStyles.row}>
+      <Pressable
+        role="button"
+        aria-label={t('open', { name: document.fileName })}
+        onPress={() => onOpen(document)}
+        style={({ pressed }) => [rowStyles.row, styles.opener, pressed && styles.pressed, selected && styles.selected]}
+      >
+        <DocumentThumbnail document={document} />
+        <View style={rowStyles.words}>
+          <Text bold numberOfLines={2}>
+            {document.fileName}
+          </Text>
+          <Text variant="detail">{formatFileSize(document.sizeBytes, language)}</Text>
+          {children}
+        </View>
+      </Pressable>
+      {action}
+    </View>
+  );
+}
+
+export const rowStyles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, gap: 2 },
+});
+
+const styles = StyleSheet.create({
+  opener: { flex: 1, borderRadius: radius.field },
+  pressed: { backgroundColor: colors.pressed },
+  selected: { backgroundColor: colors.tealTint },
+});
