@@ -1,0 +1,52 @@
+import { formatAmount, formatMonth, fromKurus, toKurus, type PaymentInstallment } from '@scholarship/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Text } from '@/components/ui/Text';
+import { colors, space } from '@/constants/theme';
+import { useApplicationText } from '@/i18n/applications';
+import { useLanguage } from '@/i18n/language';
+
+export function PaymentRows({ payments }: { payments: PaymentInstallment[] }): ReactElement {
+  const t = useApplicationText();
+  const language = useLanguage();
+  if (payments.length === 0) return <Text variant="detail">{t('noPayments')}</Text>;
+
+  const sum = (items: PaymentInstallment[]): string =>
+    formatAmount(fromKurus(items.reduce((kurus, item) => kurus + toKurus(item.amount), 0)), language);
+  return (
+    <View style={styles.schedule} testID="payments">
+      <View role="list">
+        {payments.map(({ month, amount, state }) => (
+          <View key={month} role="listitem" style={styles.row}>
+            <Text style={styles.month}>{formatMonth(month, language)}</Text>
+            <Text bold style={styles.amount}>
+              {formatAmount(amount, language)}
+            </Text>
+            <View style={styles.state}>
+              <Badge label={t(state)} tone={state === 'paid' ? 'success' : 'warning'} />
+            </View>
+          </View>
+        ))}
+      </View>
+      <Text variant="detail">
+        {t('paidOfTotal', { paid: sum(payments.filter((item) => item.state === 'paid')), total: sum(payments) })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  schedule: { gap: space.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  month: { flex: 1 },
+  amount: { fontVariant: ['tabular-nums'] },
+  state: { minWidth: 84, flexDirection: 'row', justifyContent: 'flex-end' },
+});

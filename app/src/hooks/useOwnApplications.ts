@@ -1,0 +1,6 @@
+import { limits, type OwnApplication, type Page } from '@scholarship/domain';
+import { useQuery, type Query } from './useQuery';
+
+/** Every student screen reads this one cached reply, so the dashboard's load serves them all offline. */
+export const useOwnApplications = (): Query<Page<OwnApplication>> =>
+  useQuery('listApplications', { query: { limit: limits.pageRows } });

@@ -1,0 +1,77 @@
+import {
+  foldText,
+  isClosingSoon,
+  periodState,
+  sortKey,
+  type DirectoryEntry,
+  type Instant,
+  type PeriodState,
+} from '@scholarship/domain';
+import Fuse from 'fuse.js';
+
+export const directoryFilters = ['all', 'open', 'closingSoon', 'openingSoon', 'followed'] as const;
+export type DirectoryFilter = (typeof directoryFilters)[number];
+
+type ListedPeriod = DirectoryEntry['periods'][number];
+
+export interface Listing {
+  foundation: DirectoryEntry;
+  state: PeriodState;
+  /** The open period that closes first, or else the next to open. */
+  period?: ListedPeriod;
+  matches: Record<DirectoryFilter, boolean>;
+}
+
+const byText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
+
+function toListing(foundation: DirectoryEntry, now: Instant): Listing {
+  const inState = (state: PeriodState): ListedPeriod[] =>
+    foundation.periods.filter((period) => periodState(period, now) === state);
+  const [open] = inState('open').sort((a, b) => byText(a.closesAt, b.closesAt));
+  const [upcoming] = inState('upcoming').sort((a, b) => byText(a.opensAt, b.opensAt));
+  const period = open ?? upcoming;
+  return {
+    foundation,
+    period,
+    state: period ? periodState(period, now) : 'closed',
+    matches: {
+      all: true,
+      open: Boolean(open),
+      closingSoon: Boolean(open && isClosingSoon(open, now)),
+      openingSoon: Boolean(upcoming),
+      followed: foundation.following,
+    },
+  };
+}
+
+function orderKey({ foundation, state, period }: Listing): string {
+  const urgency = !period ? '2' : state === 'open' ? `0${period.closesAt}` : `1${period.opensAt}`;
+  return urgency + sortKey(foundation.name);
+}
+
+/** Orders and indexes the foundations once, and returns the search to run on each keystroke. */
+export function indexDirectory(
+  foundations: DirectoryEntry[],
+  now: Instant,
+): (typed: string, filter: DirectoryFilter) => Listing[] {
+  const listings = foundations
+    .map((foundation) => toListing(foundation, now))
+    .map((listing) => ({ listing, key: orderKey(listing) }))
+    .sort((a, b) => byText(a.key, b.key))
+    .map(({ listing }) => listing);
+  const names = listings.map((listing) => foldText(listing.foundation.name));
+  const fuse = new Fuse(names, { threshold: 0.34, ignoreLocation: true, useTokenSearch: true, tokenMatch: 'all' });
+
+  // Names that hold every typed word keep the deadline order; near misses follow, best first.
+  const find = (query: string): Listing[] => {
+    const words = query.split(' ');
+    const exact = listings.filter((_, index) => words.every((word) => names[index].includes(word)));
+    const near = fuse.search(query).map(({ refIndex }) => listings[refIndex]);
+    return [...new Set([...exact, ...near])];
+  };
+
+  return (typed, filter) => {
+    const query = foldText(typed);
+    return (query ? find(query) : listings).filter((listing) => listing.matches[filter]);
+  };
+}
