@@ -1,0 +1,100 @@
+import { formatInstant, type ReportAction, type ReportInContext } from '@scholarship/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sentLabel } from '@/components/chat/sentLabel';
+import { Badge } from '@/components/ui/Badge';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { confirm, toast } from '@/components/ui/overlays';
+import { QueryState } from '@/components/ui/QueryState';
+import { Text } from '@/components/ui/Text';
+import { colors, radius, space } from '@/constants/theme';
+import { useAction } from '@/hooks/useAction';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useChatText } from '@/i18n/chat';
+import { useLanguage } from '@/i18n/language';
+import { api } from '@/services/api';
+import { invalidate } from '@/stores/cache';
+
+function ReportCard({ report }: { report: ReportInContext }): ReactElement {
+  const t = useChatText();
+  const language = useLanguage();
+  const resolve = useAction(
+    async (action: ReportAction) => {
+      const title = t('suspendTitle', { name: report.message.authorName });
+      const question = { title, message: t('suspendMessage'), confirmLabel: t('suspend'), danger: true };
+      if (action === 'suspend' && !(await confirm(question))) return;
+      await api.resolveReport({ params: { id: report.id }, body: { action } }).finally(() => invalidate('listReports'));
+      toast(t('resolved'));
+    },
+    { onError: (error) => toast(error.message, 'danger') },
+  );
+  const act = (action: ReportAction, variant: 'primary' | 'secondary' | 'danger'): ReactElement => (
+    <Button label={t(action)} variant={variant} disabled={resolve.busy} onPress={() => void resolve.run(action)} />
+  );
+
+  return (
+    <Card
+      title={report.universityName ?? t('general')}
+      subtitle={formatInstant(report.createdAt, language)}
+      action={<Badge label={t(report.reason)} tone="danger" />}
+    >
+      <View>
+        {report.context.map((message) => {
+          const reported = message.id === report.messageId;
+          return (
+            <View key={message.id} style={[styles.message, reported && styles.reported]}>
+              {reported && (
+                <Text variant="overline" color="danger">
+                  {t('reportedMessage')}
+                </Text>
+              )}
+              <Text variant="detail" bold>
+                {message.authorName} · {sentLabel(message.sentAt, language)}
+              </Text>
+              <Text>{message.text}</Text>
+            </View>
+          );
+        })}
+      </View>
+      <ButtonRow>
+        {act('dismiss', 'secondary')}
+        {act('remove', 'primary')}
+        {act('suspend', 'danger')}
+      </ButtonRow>
+    </Card>
+  );
+}
+
+export default function Reports(): ReactElement {
+  const t = useChatText();
+  const reports = usePagedQuery('listReports');
+  return (
+    <ListScreen
+      title={t('reports')}
+      subtitle={t('reportsSubtitle')}
+      width="column"
+      onRefresh={reports.refresh}
+      list={{
+        data: reports.items,
+        keyExtractor: (report) => report.id,
+        renderItem: ({ item }) => <ReportCard report={item} />,
+        onEndReached: reports.loadMore,
+        contentContainerStyle: styles.list,
+        ListEmptyComponent: (
+          <QueryState query={reports}>
+            {() => <EmptyState icon="shield-checkmark-outline" title={t('noReports')} />}
+          </QueryState>
+        ),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.md },
+  message: { gap: 2, paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.field },
+  reported: { backgroundColor: colors.dangerTint },
+});
