@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { space } from '@/constants/theme';
+import { useCommonText } from '@/i18n/common';
+
+/** A step's main button, with Back beside it. */
+export function StepButtons({ onBack, children }: { onBack?: () => void; children: ReactNode }): ReactElement {
+  const common = useCommonText();
+  return (
+    <View style={styles.row}>
+      {onBack && (
+        <View style={styles.back}>
+          <Button variant="secondary" label={common('back')} onPress={onBack} testID="step-back" />
+        </View>
+      )}
+      <View style={styles.main}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.md },
+  back: { flexGrow: 1 },
+  main: { flexGrow: 3, flexShrink: 1 },
+});

@@ -1,0 +1,39 @@
+import { checkField, type FieldKey, type FormValues } from '@scholarship/domain';
+import { createContext, useContext } from 'react';
+import type { View } from 'react-native';
+import { useLanguage } from '@/i18n/language';
+import { serverNow } from '@/services/clock';
+import { drafts, useDraftValues } from '@/stores/drafts';
+
+/** Holds no answers: each question reads its own from the store, so a keystroke renders that question alone. */
+export interface FormScope {
+  periodId: string;
+  /** Whether this step shows its errors, also for questions that were never touched. */
+  flagged: boolean;
+  /** The question to bring into view. A new object asks again. */
+  target?: { field: string };
+  reveal(view: View): void;
+}
+
+export const FormContext = createContext<FormScope | null>(null);
+
+export function useFormScope(): FormScope {
+  const scope = useContext(FormContext);
+  if (!scope) throw new Error('A question must be inside the application form.');
+  return scope;
+}
+
+export function useAnswer<Key extends FieldKey>(key: Key): [FormValues[Key], (value: FormValues[Key]) => void] {
+  const { periodId } = useFormScope();
+  return [useDraftValues(periodId, (values) => values[key]), (value) => drafts().edit(periodId, { [key]: value })];
+}
+
+export function useAnswerError(key: FieldKey, left = false): string | undefined {
+  const { periodId, flagged } = useFormScope();
+  const language = useLanguage();
+  return useDraftValues(periodId, (values) => {
+    if (!flagged && !(left && values[key])) return undefined;
+    const checked = checkField(key, values, serverNow());
+    return checked.ok ? undefined : checked.text[language];
+  });
+}
