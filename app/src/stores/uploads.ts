@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Document } from '@scholarship/domain';
-import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useDocumentText } from '@/i18n/documents';
@@ -8,6 +7,7 @@ import { pathOf, type ApiError } from '@/services/api';
 import { discardFile, filesOutliveTheApp, keepFile } from '@/services/files/disk';
 import type { LocalFile } from '@/services/files/localFile';
 import { uploadFile } from '@/services/files/uploadFile';
+import { randomId } from '@/services/randomId';
 import { changeDocuments } from './documents';
 import { onSignOut, useSession } from './session';
 
@@ -72,7 +72,7 @@ onSignOut({
 });
 
 export async function queueUpload(applicationId: string, docType: string, picked: LocalFile): Promise<Upload> {
-  const id = randomUUID();
+  const id = randomId();
   const file = await keepFile(picked, id).catch(() => {
     throw new Error(useDocumentText.t('noRoom'));
   });
