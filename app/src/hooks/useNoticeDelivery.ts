@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { openNotice } from '@/navigation/openNotice';
+import { api } from '@/services/api';
+import type { PushChannel } from '@/services/push/PushChannel';
+import { onAlertTapped, showAlert } from '@/services/push/alerts';
+import { socket } from '@/services/socket';
+import { invalidateAll } from '@/stores/cache';
+import { useSession } from '@/stores/session';
+
+export function useNoticeDelivery(channel: PushChannel): void {
+  const token = useSession((session) => session.token);
+
+  useEffect(() => (token ? socket.connect(token) : undefined), [token]);
+
+  useEffect(() => {
+    channel
+      .register()
+      .then((pushToken) => api.addPushToken({ body: { token: pushToken } }))
+      // Refused or offline: notices still reach the inbox and refresh the screens.
+      .catch(() => undefined);
+
+    const stops = [
+      channel.onNotification((notice) => {
+        invalidateAll();
+        showAlert(notice).catch(console.warn);
+      }),
+      onAlertTapped(openNotice),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [channel]);
+}

@@ -1,0 +1,3 @@
+import { useConnection } from '@/services/connection';
+
+export const useOnline = (): boolean => useConnection((state) => state.online);

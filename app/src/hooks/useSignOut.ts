@@ -1,0 +1,27 @@
+import { confirm } from '@/components/ui/overlays';
+import { useProfileText } from '@/i18n/profile';
+import { api } from '@/services/api';
+import { hasUnsyncedWork, useSession, wipeSession } from '@/stores/session';
+import { useAction, type Action } from './useAction';
+
+/** `beforeLeaving` runs once the user has agreed. */
+export function useSignOut(beforeLeaving?: () => void): Action<[], void> {
+  const t = useProfileText();
+  return useAction(async () => {
+    const { user } = useSession.getState();
+    if (!user) return;
+    const agreed =
+      !(await hasUnsyncedWork(user.id)) ||
+      (await confirm({
+        title: t('unsyncedTitle'),
+        message: t('unsyncedMessage'),
+        confirmLabel: t('signOutAnyway'),
+        danger: true,
+      }));
+    if (!agreed) return;
+    beforeLeaving?.();
+    // Offline too, the device forgets the user.
+    api.signOut().catch(() => undefined);
+    await wipeSession(user.id);
+  });
+}

@@ -1,0 +1,18 @@
+import type { Role } from '@scholarship/domain';
+import type { ComponentType } from 'react';
+import type { ScreenName, ScreenProps } from './types';
+
+export type Audience = Role | 'guest';
+
+export type ScreenEntry = {
+  [Name in ScreenName]: {
+    name: Name;
+    /** Its link, after `/app/`. */
+    path: string;
+    roles: Audience[];
+    load: () => Promise<{ default: ComponentType<ScreenProps<Name>> }>;
+  };
+}[ScreenName];
+
+/** A component that draws nothing and stays mounted while a student is signed in. */
+export type Background = ComponentType;

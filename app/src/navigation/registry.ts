@@ -1,0 +1,29 @@
+import type { Audience, Background, ScreenEntry } from './entry';
+import { accountScreens } from './screens/account';
+import { chatScreens } from './screens/chat';
+import { formBackground, formScreens } from './screens/form';
+import { manageScreens } from './screens/manage';
+import { reviewScreens } from './screens/review';
+import { studentBackground, studentScreens } from './screens/student';
+import { tabIcons, tabsOf } from './tabs';
+
+const screens = [
+  ...accountScreens,
+  ...studentScreens,
+  ...formScreens,
+  ...chatScreens,
+  ...reviewScreens,
+  ...manageScreens,
+];
+
+export const backgrounds: Background[] = [...formBackground, ...studentBackground];
+
+/** The gate: a screen outside this list does not exist for the audience, by tap or by link. */
+export function screensOf(audience: Audience): { tabs: ScreenEntry[]; stack: ScreenEntry[] } {
+  const allowed = screens.filter(({ roles }) => roles.includes(audience));
+  const order = audience === 'guest' ? [] : tabsOf[audience];
+  return {
+    tabs: order.flatMap((tab) => allowed.filter(({ name }) => name === tab)),
+    stack: allowed.filter(({ name }) => !(name in tabIcons)),
+  };
+}

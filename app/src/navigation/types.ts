@@ -1,0 +1,36 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import type { CompositeNavigationProp, NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { AccountParams } from './screens/account';
+import type { ChatParams } from './screens/chat';
+import type { FormParams } from './screens/form';
+import type { ManageParams } from './screens/manage';
+import type { ReviewParams } from './screens/review';
+import type { StudentParams } from './screens/student';
+import type { TabName } from './tabs';
+
+type Flatten<T> = { [Key in keyof T]: T[Key] };
+
+export type ScreenParams = Flatten<
+  AccountParams & ChatParams & FormParams & ManageParams & ReviewParams & StudentParams
+>;
+export type ScreenName = keyof ScreenParams;
+
+export type TabParams = Pick<ScreenParams, TabName>;
+export type StackParams = Flatten<Omit<ScreenParams, TabName> & { Tabs: NavigatorScreenParams<TabParams> | undefined }>;
+
+export type StackNavigation = NativeStackNavigationProp<StackParams>;
+export type TabNavigation = CompositeNavigationProp<BottomTabNavigationProp<TabParams>, StackNavigation>;
+
+export interface ScreenProps<Name extends ScreenName> {
+  navigation: Name extends TabName ? TabNavigation : StackNavigation;
+  route: RouteProp<ScreenParams, Name>;
+}
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its root type from here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

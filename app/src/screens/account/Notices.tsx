@@ -1,0 +1,99 @@
+import { formatInstant, type Notice, type NoticeKind } from '@scholarship/domain';
+import type { ReactElement } from 'react';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { toast } from '@/components/ui/overlays';
+import { QueryState } from '@/components/ui/QueryState';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/hooks/useAction';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useCommonText } from '@/i18n/common';
+import { useLanguage } from '@/i18n/language';
+import { useShellText } from '@/i18n/shell';
+import { openNotice } from '@/navigation/openNotice';
+import type { ScreenProps } from '@/navigation/types';
+import { markRead } from '@/services/notices';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+
+const icons: Record<NoticeKind, IconName> = {
+  status: 'flag-outline',
+  note: 'chatbox-ellipses-outline',
+  interview_set: 'calendar-outline',
+  interview_moved: 'calendar-outline',
+  interview_cancelled: 'close-circle-outline',
+  interview_reminder: 'alarm-outline',
+  document_requested: 'document-attach-outline',
+  period_opened: 'school-outline',
+  deadline_near: 'hourglass-outline',
+  deadline_moved: 'hourglass-outline',
+  announcement: 'megaphone-outline',
+};
+
+function NoticeRow({ notice }: { notice: Notice }): ReactElement {
+  const t = useShellText();
+  const language = useLanguage();
+  return (
+    <Row icon={icons[notice.kind]} title={notice.title} detail={notice.body} onPress={() => openNotice(notice)}>
+      <View style={styles.meta}>
+        {!notice.readAt && <Badge tone="teal" label={t('unread')} />}
+        <Text variant="caption">{formatInstant(notice.createdAt, language)}</Text>
+      </View>
+    </Row>
+  );
+}
+
+export default function Notices({ navigation }: ScreenProps<'Notices'>): ReactElement {
+  const t = useShellText();
+  const common = useCommonText();
+  const notices = usePagedQuery('listNotices');
+  const markAll = useAction(() => markRead(), { onError: ({ message }) => toast(message, 'danger') });
+  const browse = { label: t('browse'), onPress: () => navigation.popTo('Tabs', { screen: 'Foundations' }) };
+
+  return (
+    <ListScreen
+      back
+      title={t('notices')}
+      onRefresh={notices.refresh}
+      action={
+        !!notices.data?.unread && (
+          <IconButton
+            icon="checkmark-done-outline"
+            label={t('markAllRead')}
+            disabled={markAll.busy}
+            onPress={() => void markAll.run()}
+          />
+        )
+      }
+      list={{
+        data: notices.items,
+        keyExtractor: ({ id }) => id,
+        renderItem: ({ item }) => <NoticeRow notice={item} />,
+        ListEmptyComponent: (
+          <QueryState query={notices}>
+            {() => (
+              <EmptyState
+                icon="notifications-outline"
+                title={t('noNotices')}
+                detail={t('noNoticesDetail')}
+                action={browse}
+              />
+            )}
+          </QueryState>
+        ),
+        ListFooterComponent: notices.hasMore ? (
+          <Button variant="text" label={common('loadMore')} busy={notices.loadingMore} onPress={notices.loadMore} />
+        ) : null,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  meta: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, marginTop: space.xs },
+});

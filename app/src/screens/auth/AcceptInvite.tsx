@@ -1,0 +1,58 @@
+import type { InvitePreview } from '@scholarship/domain';
+import type { ReactElement } from 'react';
+import { LanguageSwitch } from '@/components/shell/LanguageSwitch';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { QueryState } from '@/components/ui/QueryState';
+import { useForm } from '@/hooks/useForm';
+import { useQuery } from '@/hooks/useQuery';
+import { useSignOut } from '@/hooks/useSignOut';
+import { useAuthText } from '@/i18n/auth';
+import { useProfileText } from '@/i18n/profile';
+import { openAfterSwitch } from '@/navigation/links';
+import type { ScreenProps } from '@/navigation/types';
+import { api } from '@/services/api';
+import { startSession, useSession } from '@/stores/session';
+import { AuthPage } from './AuthPage';
+import { NewAccountFields } from './NewAccountFields';
+
+function InviteForm({ token, invite }: { token: string; invite: InvitePreview }): ReactElement {
+  const t = useAuthText();
+  const form = useForm('acceptInvite', { token, fullName: '', email: invite.email ?? '', password: '' }, async (body) =>
+    startSession(await api.acceptInvite({ body })),
+  );
+  return (
+    <>
+      <NewAccountFields form={form} emailFixed={!!invite.email} />
+      <Button label={t('accept')} busy={form.busy} onPress={form.submit} />
+      <LanguageSwitch />
+    </>
+  );
+}
+
+export default function AcceptInvite({ route }: ScreenProps<'AcceptInvite'>): ReactElement {
+  const t = useAuthText();
+  const profileText = useProfileText();
+  const { token } = route.params;
+  const user = useSession((session) => session.user);
+  const query = useQuery('getInvite', { params: { token } });
+  const signOut = useSignOut(() => openAfterSwitch(`/app/invite/${token}`));
+  const detail =
+    query.data &&
+    t(query.data.role === 'staff' ? 'inviteStaff' : 'inviteModerator', { foundation: query.data.foundationName });
+
+  return (
+    <AuthPage back title={t('inviteTitle')} detail={detail}>
+      {query.error?.status === 404 ? (
+        <Banner tone="danger" message={query.error.message} />
+      ) : user ? (
+        <>
+          <Banner message={t('signedInAs', { email: user.email })} />
+          <Button label={profileText('signOut')} busy={signOut.busy} onPress={() => void signOut.run()} />
+        </>
+      ) : (
+        <QueryState query={query}>{(invite) => <InviteForm token={token} invite={invite} />}</QueryState>
+      )}
+    </AuthPage>
+  );
+}

@@ -1,0 +1,66 @@
+import NetInfo from '@react-native-community/netinfo';
+import { routes } from '@scholarship/domain';
+import { create } from 'zustand';
+import { apiUrl } from './apiUrl';
+import { backoffMs } from './backoff';
+
+const healthUrl = apiUrl + routes.health.path;
+const probeTimeoutMs = 5000;
+
+/** Online means that our server answers, which a network alone does not promise. */
+export const useConnection = create<{ online: boolean }>(() => ({ online: true }));
+
+export const isOnline = (): boolean => useConnection.getState().online;
+
+export function setOnline(online: boolean): void {
+  if (online !== isOnline()) useConnection.setState({ online });
+}
+
+export const onReconnect = (listener: () => void): (() => void) =>
+  useConnection.subscribe(({ online }) => {
+    if (online) listener();
+  });
+
+async function serverAnswers(): Promise<boolean> {
+  const abort = new AbortController();
+  const timer = setTimeout(() => abort.abort(), probeTimeoutMs);
+  try {
+    return (await fetch(healthUrl, { signal: abort.signal })).ok;
+  } catch {
+    return false;
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Follows the device's network and, while offline, asks the server until it answers. */
+export function watchConnection(): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let stopped = false;
+
+  const probe = async (attempt: number): Promise<void> => {
+    if (await serverAnswers()) setOnline(true);
+    else if (!stopped && !isOnline()) probeLater(attempt + 1);
+  };
+  const probeLater = (attempt: number): void => {
+    clearTimeout(timer);
+    timer = setTimeout(() => void probe(attempt), backoffMs(attempt));
+  };
+
+  const stopStore = useConnection.subscribe(({ online }) => (online ? clearTimeout(timer) : probeLater(0)));
+  if (!isOnline()) probeLater(0);
+
+  // Left to its defaults, NetInfo polls a Google host from the first listener on.
+  NetInfo.configure({ reachabilityUrl: healthUrl, reachabilityShouldRun: () => false });
+  const stopNetwork = NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected === false) setOnline(false);
+    else if (!isOnline()) void probe(0);
+  });
+
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+    stopStore();
+    stopNetwork();
+  };
+}
