@@ -22,6 +22,7 @@ export async function bundle(entryPoints) {
       js: "import { createRequire as bundleRequire } from 'node:module'; const require = bundleRequire(import.meta.url);",
     },
     write: false,
+    logLevel: 'error',
   });
   await mkdir(outdir, { recursive: true });
   // A running server may start a worker at any moment, and must never read half a file.

@@ -1,0 +1,51 @@
+import { existsSync } from 'node:fs';
+import { readFile, rename, writeFile } from 'node:fs/promises';
+import { extract } from 'tar';
+import { StartError, type Config } from '../config';
+import { prepareDataDir } from '../context';
+import { openDatabase } from '../db/database';
+import { secretFile } from '../keys';
+import { filesDir, manifestFile, storedFiles, tablesDir, withStaging, type Manifest } from './layout';
+import { holdsRows, loadTables, schemaVersion } from './tables';
+
+async function unpack(file: string, staging: string): Promise<{ manifest: Manifest; secret: string }> {
+  try {
+    await extract({ file, cwd: staging, strict: true, preserveOwner: false });
+    const manifest = JSON.parse(await readFile(manifestFile(staging), 'utf8')) as Manifest;
+    return { manifest, secret: await readFile(secretFile(staging), 'utf8') };
+  } catch (error) {
+    const cause = (error as NodeJS.ErrnoException).code ?? 'unreadable';
+    throw new StartError(`${file} could not be read as a whole backup (${cause}). Nothing was changed.`);
+  }
+}
+
+export async function restore(config: Config, file: string): Promise<void> {
+  const { dataDir } = config;
+  if (!existsSync(file)) throw new StartError(`${file} does not exist. Name a file that backup wrote.`);
+  if (existsSync(secretFile(dataDir)) || (await storedFiles(dataDir)).length > 0) {
+    throw new StartError(`${dataDir} already holds data. Set DATA_DIR to an empty folder.`);
+  }
+  prepareDataDir(dataDir);
+  await withStaging(dataDir, async (staging) => {
+    const { manifest, secret } = await unpack(file, staging);
+    if (config.secretKey && config.secretKey !== secret) {
+      throw new StartError(
+        'This backup was made with another key. Unset SECRET_KEY, and the backup’s own key is used.',
+      );
+    }
+    const { db, close } = await openDatabase(config);
+    await db
+      .transaction(async (tx) => {
+        if (await holdsRows(tx)) throw new StartError('The database already holds data. Restore into an empty one.');
+        if (manifest.schemaVersion !== (await schemaVersion(tx))) {
+          throw new StartError('This backup is from another release. Restore it with that release, then upgrade.');
+        }
+        await loadTables(tx, tablesDir(staging));
+        // Before the commit, so that no row is ever without its file or key.
+        await rename(filesDir(staging), filesDir(dataDir));
+        if (!config.secretKey) await writeFile(secretFile(dataDir), secret, { mode: 0o600, flush: true });
+      })
+      .finally(close);
+    console.log(`Restored the backup of ${manifest.createdAt}.`);
+  });
+}
