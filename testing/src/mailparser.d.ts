@@ -1,0 +1,3 @@
+declare module 'mailparser' {
+  export function simpleParser(source: string): Promise<{ text?: string }>;
+}
