@@ -1,6 +1,7 @@
 import type { interviewRoutes, Language } from '@scholarship/domain';
+import { bearerToken } from '../accounts/sessions';
 import type { Context } from '../context';
-import type { Actor, Handlers } from '../http/handler';
+import type { Handlers } from '../http/handler';
 import { readLink, signLink } from '../http/links';
 import { agendaOverview, listAgenda } from './agenda';
 import { inviteMany, previewInterviews } from './batch';
@@ -9,7 +10,7 @@ import { calendarOf, sendCalendar } from './calendar';
 import { cancelInterview, lockInterview, markAttendance, replyToInterview } from './update';
 
 interface CalendarLink {
-  actor: Actor;
+  session: string | undefined;
   id: string;
   language: Language;
 }
@@ -27,10 +28,11 @@ export const interviewHandlers = (ctx: Context): Required<Pick<Handlers, keyof t
     sendCalendar(res, await calendarOf(ctx, actor, params.id, language)),
   getCalendarLink: async ({ actor, params, language, req }) => {
     const { application } = await ctx.db.transaction((tx) => lockInterview(tx, actor, params.id));
-    return signLink(ctx, req, 'calendars', { actor, id: application.id, language } satisfies CalendarLink);
+    const session = bearerToken(req.headers.authorization);
+    return signLink(ctx, req, 'calendars', { session, id: application.id, language } satisfies CalendarLink);
   },
   downloadCalendar: async ({ params, res }) => {
-    const { actor, id, language } = readLink<CalendarLink>(ctx, 'calendars', params.token);
-    sendCalendar(res, await calendarOf(ctx, actor, id, language));
+    const { session, id, language } = readLink<CalendarLink>(ctx, 'calendars', params.token);
+    sendCalendar(res, await calendarOf(ctx, await ctx.sessions.authenticate(session), id, language));
   },
 });

@@ -1,0 +1,127 @@
+import {
+  formatNumber,
+  isDecision,
+  limits,
+  pathTo,
+  statusLabels,
+  type BulkResult,
+  type SelectedApplication,
+  type Status,
+} from '@scholarship/domain';
+import { useState, type ReactElement } from 'react';
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ChoiceChips } from '@/components/ui/Chips';
+import { Dialog } from '@/components/ui/Dialog';
+import { Field } from '@/components/ui/Field';
+import { Row } from '@/components/ui/Row';
+import { useCommonText } from '@/i18n/common';
+import { useLanguage } from '@/i18n/language';
+import { useReviewText } from '@/i18n/review';
+import { api } from '@/services/api';
+import { setSelection } from '@/stores/review';
+import { FormDialog } from '../reviewing/FormDialog';
+import { useStaffAction } from '../reviewing/useStaffAction';
+
+interface BulkProps {
+  applications: SelectedApplication[];
+  onClose: () => void;
+}
+
+const targets: Status[] = ['under_review', 'approved', 'rejected'];
+
+function Report({
+  applications,
+  results,
+}: {
+  applications: SelectedApplication[];
+  results: BulkResult[];
+}): ReactElement {
+  const t = useReviewText();
+  const common = useCommonText();
+  const [shown, setShown] = useState<number>(limits.pageRows);
+  const names = new Map(applications.map(({ id, fullName }) => [id, fullName]));
+  const changed = results.filter(({ ok }) => ok);
+  const failuresFirst = [...results.filter(({ ok }) => !ok), ...changed];
+  return (
+    <>
+      {failuresFirst.slice(0, shown).map(({ id, ok, message }) => (
+        <Row
+          key={id}
+          title={names.get(id) ?? id}
+          detail={message}
+          right={<Badge label={t(ok ? 'changed' : 'notChanged')} tone={ok ? 'success' : 'danger'} />}
+        />
+      ))}
+      {shown < results.length && (
+        <Button label={common('loadMore')} variant="text" onPress={() => setShown(shown + limits.pageRows)} />
+      )}
+    </>
+  );
+}
+
+export function BulkStatusDialog({ applications, onClose }: BulkProps): ReactElement {
+  const t = useReviewText();
+  const common = useCommonText();
+  const language = useLanguage();
+  const [to, setTo] = useState<Status>('under_review');
+  const [note, setNote] = useState('');
+  const [results, setResults] = useState<BulkResult[]>();
+  const count = applications.filter(({ status }) => pathTo(status, to, 'staff')).length;
+  const counted = { count, n: formatNumber(count, language), status: statusLabels[to][language] };
+
+  const send = useStaffAction(async () => {
+    const items = applications.map(({ id, status }) => ({ id, from: status }));
+    setResults((await api.changeStatuses({ body: { items, to, note } })).results);
+    setSelection([]);
+  });
+
+  if (results) {
+    const title = t('bulkDone', { done: results.filter(({ ok }) => ok).length, n: results.length });
+    return (
+      <Dialog visible title={title} onClose={onClose} footer={<Button label={common('done')} onPress={onClose} />}>
+        <Report applications={applications} results={results} />
+      </Dialog>
+    );
+  }
+  return (
+    <FormDialog
+      title={t('changeStatus')}
+      dirty={note !== ''}
+      action={send}
+      submit={{
+        label: t('bulkConfirm', counted),
+        variant: to === 'rejected' ? 'danger' : 'primary',
+        disabled: count === 0,
+      }}
+      onClose={onClose}
+    >
+      <ChoiceChips
+        label={t('newStatus')}
+        options={targets.map((value) => ({ value, label: statusLabels[value][language] }))}
+        value={to}
+        onChange={setTo}
+      />
+      {count > 0 && (
+        <Banner
+          tone={isDecision(to) ? 'warning' : 'info'}
+          title={t('bulkCount', counted)}
+          message={t(isDecision(to) ? 'final' : 'endsWithdrawal')}
+        />
+      )}
+      {count < applications.length && (
+        <Banner tone="neutral" message={t('bulkLeft', { n: applications.length - count })} />
+      )}
+      <Field
+        label={t('staffNote')}
+        hint={t('staffNoteHint')}
+        optional
+        multiline
+        value={note}
+        error={send.problems.note}
+        onChangeText={setNote}
+      />
+    </FormDialog>
+  );
+}

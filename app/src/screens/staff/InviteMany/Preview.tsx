@@ -1,0 +1,104 @@
+import { formatDay, istanbulDay, istanbulTime, type InterviewPreview, type InterviewVenue } from '@scholarship/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useAgendaText } from '@/i18n/agenda';
+import { useLanguage } from '@/i18n/language';
+import { api } from '@/services/api';
+import { Pair } from '../reviewing/Pair';
+import { useStaffAction } from '../reviewing/useStaffAction';
+
+export interface Proposal extends InterviewPreview {
+  venue: InterviewVenue;
+  durationMinutes: number;
+}
+
+interface PreviewProps {
+  proposal: Proposal;
+  onBack: () => void;
+  onSent: (invited: number, firstDay: string) => void;
+}
+
+export function Preview({
+  proposal: { assignments, missing, venue, durationMinutes },
+  onBack,
+  onSent,
+}: PreviewProps): ReactElement {
+  const t = useAgendaText();
+  const language = useLanguage();
+  const send = useStaffAction(async () => {
+    const { invited } = await api.inviteMany({
+      body: {
+        ...venue,
+        durationMinutes,
+        assignments: assignments.map(({ applicationId, startsAt, room }) => ({ applicationId, startsAt, room })),
+      },
+    });
+    onSent(invited, istanbulDay(assignments[0].startsAt));
+  });
+
+  return (
+    <ListScreen
+      title={t('preview')}
+      subtitle={`${venue.place} · ${t('minutes', { n: durationMinutes })} · ${t('istanbul')}`}
+      back={onBack}
+      width="column"
+      footer={
+        <>
+          {send.error && <Banner tone="danger" message={send.error.message} />}
+          <Pair>
+            <Button label={t('changePlan')} variant="secondary" onPress={onBack} />
+            <Button
+              label={t('send', { count: assignments.length + missing })}
+              disabled={missing > 0}
+              busy={send.busy}
+              onPress={send.run}
+            />
+          </Pair>
+        </>
+      }
+      list={{
+        data: assignments,
+        keyExtractor: ({ applicationId }) => applicationId,
+        ListHeaderComponent:
+          missing > 0 ? (
+            <Banner tone="danger" title={t('tooFew', { n: missing })} message={t('tooFewDetail')} />
+          ) : (
+            <Banner message={t('nothingSent')} />
+          ),
+        renderItem: ({ item, index }) => {
+          const day = istanbulDay(item.startsAt);
+          return (
+            <>
+              {(index === 0 || day !== istanbulDay(assignments[index - 1].startsAt)) && (
+                <Text variant="overline" role="heading" style={styles.day}>
+                  {formatDay(day, language, 'full')}
+                </Text>
+              )}
+              <Row
+                testID="assignment"
+                left={
+                  <Text variant="rowTitle" color="tealText" style={styles.time}>
+                    {istanbulTime(item.startsAt)}
+                  </Text>
+                }
+                title={item.fullName}
+                detail={item.room}
+              />
+            </>
+          );
+        },
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { paddingTop: space.xl, paddingBottom: space.xs },
+  time: { minWidth: 52, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,86 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { awaitsDecision } from '@scholarship/domain';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { toast } from '@/components/ui/overlays';
+import { Screen } from '@/components/ui/Screen';
+import { useAction } from '@/hooks/useAction';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useAgendaText } from '@/i18n/agenda';
+import type { ScreenProps } from '@/navigation/types';
+import { api } from '@/services/api';
+import { setSelection, useReviewWork } from '@/stores/review';
+import { Failure } from '../reviewing/FormDialog';
+import { blankPlan, readPlan } from './plan';
+import { PlanFields } from './PlanFields';
+import { Preview, type Proposal } from './Preview';
+
+export default function InviteMany({ navigation }: ScreenProps<'InviteMany'>): ReactElement {
+  const t = useAgendaText();
+  const [selected] = useState(() => [...useReviewWork.getState().selection.values()]);
+  const [form, setForm] = useState(blankPlan);
+  const [proposal, setProposal] = useState<Proposal>();
+  const [sentFor, setSentFor] = useState<string>();
+  const applicants = selected.filter(({ status }) => awaitsDecision(status));
+  const invitedBefore = applicants.filter(({ status }) => status === 'interview').length;
+
+  const unsent = form !== blankPlan && !sentFor;
+  const guard = useDiscardGuard(unsent);
+  usePreventRemove(unsent, ({ data }) => guard(() => navigation.dispatch(data.action)));
+  // Leaves a render after sending, once the guard above has let go.
+  useEffect(() => {
+    if (sentFor) navigation.popTo('Tabs', { screen: 'Agenda', params: { day: sentFor } });
+  }, [navigation, sentFor]);
+
+  const preview = useAction(async () => {
+    const { plan, venue } = readPlan(form);
+    const slots = await api.previewInterviews({ body: { applicationIds: applicants.map(({ id }) => id), plan } });
+    setProposal({ ...slots, venue, durationMinutes: plan.slotMinutes });
+  });
+
+  function finish(invited: number, firstDay: string): void {
+    setSelection([]);
+    setSentFor(firstDay);
+    toast(t('sent', { count: invited }));
+  }
+
+  if (proposal) return <Preview proposal={proposal} onBack={() => setProposal(undefined)} onSent={finish} />;
+  if (!applicants.length) {
+    return (
+      <Screen back title={t('inviteMany')} width="column">
+        <EmptyState
+          icon="people-outline"
+          title={t('nobody')}
+          detail={selected.length ? t('leftOut', { n: selected.length }) : t('emptyDetail')}
+          action={{ label: t('toApplications'), onPress: () => navigation.popTo('Tabs', { screen: 'Applications' }) }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      back
+      title={t('inviteMany')}
+      subtitle={t('applicants', { count: applicants.length })}
+      width="column"
+      footer={
+        <>
+          <Failure error={preview.error} />
+          <Button label={t('preview')} busy={preview.busy} onPress={preview.run} />
+        </>
+      }
+    >
+      {applicants.length < selected.length && (
+        <Banner tone="neutral" message={t('leftOut', { n: selected.length - applicants.length })} />
+      )}
+      {invitedBefore > 0 && <Banner tone="warning" message={t('alreadyInvited', { n: invitedBefore })} />}
+      <PlanFields
+        form={form}
+        problems={preview.problems}
+        onChange={(change) => setForm((old) => ({ ...old, ...change }))}
+      />
+    </Screen>
+  );
+}

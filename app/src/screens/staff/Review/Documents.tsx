@@ -1,0 +1,85 @@
+import { awaitsDecision, docTypeName, type ApplicationDetail, type Document } from '@scholarship/domain';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { DocumentList } from '@/components/documents/DocumentList';
+import { DocumentViewer } from '@/components/documents/DocumentViewer';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { colors, radius, space } from '@/constants/theme';
+import { useLanguage } from '@/i18n/language';
+import { useReviewText } from '@/i18n/review';
+
+interface DocumentsProps {
+  application: ApplicationDetail;
+  onRequest: () => void;
+  onOpen?: (document: Document) => void;
+  selectedId?: string;
+}
+
+export function Documents({ application, onRequest, ...list }: DocumentsProps): ReactElement {
+  const t = useReviewText();
+  const language = useLanguage();
+  return (
+    <>
+      <DocumentList documents={application.documents} {...list} />
+      {application.documentRequests.map(({ id, docType, reason, answeredAt }) => (
+        <Row
+          key={id}
+          title={docTypeName(docType, language)}
+          detail={reason}
+          right={<Badge label={t(answeredAt ? 'received' : 'awaited')} tone={answeredAt ? 'success' : 'warning'} />}
+        />
+      ))}
+      {awaitsDecision(application.status) && (
+        <Button
+          label={t('requestDocument')}
+          icon="document-attach-outline"
+          variant="secondary"
+          compact
+          onPress={onRequest}
+        />
+      )}
+    </>
+  );
+}
+
+/** Nothing opens by itself, since the student is shown every opening. */
+export function DocumentPane(props: Pick<DocumentsProps, 'application' | 'onRequest'>): ReactElement {
+  const t = useReviewText();
+  const [shown, setShown] = useState<Document>();
+  return (
+    <View style={styles.pane}>
+      <ScrollView style={shown ? styles.shortList : styles.list} contentContainerStyle={styles.listContent}>
+        <Documents {...props} onOpen={setShown} selectedId={shown?.id} />
+      </ScrollView>
+      <View style={styles.viewer}>
+        {shown ? (
+          <DocumentViewer document={shown} />
+        ) : (
+          <Text variant="detail" center style={styles.hint}>
+            {t('chooseDocument')}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, gap: space.md, paddingTop: space.sm, paddingRight: space.gutter, paddingBottom: space.md },
+  list: { flexGrow: 0, maxHeight: '75%' },
+  shortList: { flexGrow: 0, maxHeight: '28%' },
+  listContent: { gap: space.md },
+  viewer: {
+    flex: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.card,
+    backgroundColor: colors.pressed,
+  },
+  hint: { padding: space.xl },
+});

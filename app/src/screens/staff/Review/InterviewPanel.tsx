@@ -1,0 +1,67 @@
+import { formatDay, istanbulDay, istanbulTime, type ApplicationDetail } from '@scholarship/domain';
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/ui/Banner';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { EventCard } from '@/components/ui/EventCard';
+import { Fact } from '@/components/ui/Fact';
+import { confirm, toast } from '@/components/ui/overlays';
+import { useAgendaText } from '@/i18n/agenda';
+import { useLanguage } from '@/i18n/language';
+import { api } from '@/services/api';
+import { placeLine } from '../reviewing/interviewForm';
+import { AttendanceChips, ReplyLine } from '../reviewing/InterviewState';
+import { useStaffAction } from '../reviewing/useStaffAction';
+
+export function InterviewPanel({
+  application: { id, status, interview },
+  onEdit,
+}: {
+  application: ApplicationDetail;
+  onEdit: () => void;
+}): ReactElement | null {
+  const t = useAgendaText();
+  const language = useLanguage();
+  const cancel = useStaffAction(async () => {
+    const agreed = await confirm({
+      title: t('cancelTitle'),
+      message: t('cancelEffect'),
+      confirmLabel: t('cancelInterview'),
+      cancelLabel: t('keepInterview'),
+      danger: true,
+    });
+    if (!agreed) return;
+    await api.cancelInterview({ params: { id } });
+    toast(t('cancelled'));
+  }, 'toast');
+
+  const open = status === 'interview';
+  if (!interview)
+    return open ? (
+      <Banner tone="warning" message={t('needsDate')} action={{ label: t('setDate'), onPress: onEdit }} />
+    ) : null;
+
+  const day = istanbulDay(interview.startsAt);
+  return (
+    <EventCard
+      testID="staff-interview"
+      time={istanbulTime(interview.startsAt)}
+      date={formatDay(day, language, 'short')}
+      title={placeLine(interview)}
+      place={`${formatDay(day, language, 'full')} · ${t('minutes', { n: interview.durationMinutes })} · ${t('istanbul')}`}
+    >
+      <ReplyLine interview={interview} />
+      {(['address', 'meetingUrl', 'bring', 'notes'] as const)
+        .filter((name) => interview[name])
+        .map((name) => (
+          <Fact key={name} label={t(name)} value={interview[name]} />
+        ))}
+      <AttendanceChips interview={interview} />
+      {open && (
+        <ButtonRow>
+          <Button label={t('move')} icon="calendar-outline" variant="secondary" compact onPress={onEdit} />
+          <Button label={t('cancelInterview')} variant="dangerText" compact busy={cancel.busy} onPress={cancel.run} />
+        </ButtonRow>
+      )}
+    </EventCard>
+  );
+}
