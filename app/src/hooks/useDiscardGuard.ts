@@ -4,7 +4,7 @@ import { confirm } from '@/components/ui/overlays';
 import { useCommonText } from '@/i18n/common';
 
 /** Returns a function that runs `leave`, after asking when there are unsaved changes. A browser asks before it unloads. */
-export function useDiscardGuard(dirty: boolean): (leave: () => void) => void {
+export function useDiscardGuard(dirty: boolean): (leave: () => void, stay?: () => void) => void {
   const t = useCommonText();
 
   useEffect(() => {
@@ -14,7 +14,7 @@ export function useDiscardGuard(dirty: boolean): (leave: () => void) => void {
     return () => window.removeEventListener('beforeunload', hold);
   }, [dirty]);
 
-  return (leave) => {
+  return (leave, stay) => {
     if (!dirty) return leave();
     void confirm({
       title: t('discardTitle'),
@@ -22,6 +22,6 @@ export function useDiscardGuard(dirty: boolean): (leave: () => void) => void {
       confirmLabel: t('discard'),
       cancelLabel: t('keepEditing'),
       danger: true,
-    }).then((agreed) => agreed && leave());
+    }).then((agreed) => (agreed ? leave() : stay?.()));
   };
 }

@@ -1,0 +1,101 @@
+import type { FoundationPage } from '@scholarship/domain';
+import { useEffect, useState, type ReactElement } from 'react';
+import { FoundationProfile } from '@/components/foundation/FoundationProfile';
+import { SaveFailure } from '@/components/manage/SaveFailure';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { toast } from '@/components/ui/overlays';
+import { Screen } from '@/components/ui/Screen';
+import { Segmented } from '@/components/ui/Segmented';
+import { useAction } from '@/hooks/useAction';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useEdits } from '@/hooks/useEdits';
+import { useCommonText } from '@/i18n/common';
+import { useFoundationInfoText } from '@/i18n/foundationInfo';
+import type { TabNavigation } from '@/navigation/types';
+import { api } from '@/services/api';
+import { setCached } from '@/stores/cache';
+import { Colleagues } from './Colleagues';
+import { LegalFields, PageFields } from './InfoFields';
+import { infoOf, pageFields, readInfo } from './infoForm';
+import { LogoCard } from './LogoCard';
+
+const parts = ['page', 'legal', 'team'] as const;
+
+export function InfoEditor({
+  foundation,
+  navigation,
+}: {
+  foundation: FoundationPage;
+  navigation: TabNavigation;
+}): ReactElement {
+  const t = useFoundationInfoText();
+  const common = useCommonText();
+  const form = useEdits(infoOf(foundation));
+  const guard = useDiscardGuard(form.dirty);
+  const [part, setPart] = useState<(typeof parts)[number]>('page');
+  const [previewing, setPreviewing] = useState(false);
+
+  const save = useAction(
+    async () => {
+      const params = { id: foundation.id };
+      const saved = await api.updateFoundation({ params, body: readInfo(form.changed) });
+      setCached('getFoundation', { params }, { ...foundation, ...saved });
+      form.forget(form.values);
+      toast(common('saved'));
+    },
+    {
+      onError: ({ problems: [first] }) => {
+        if (first) setPart(pageFields.some((field) => field === first.field) ? 'page' : 'legal');
+      },
+    },
+  );
+
+  // A tab cannot refuse to lose focus, so it asks as it leaves and comes back if the answer is no.
+  useEffect(() =>
+    navigation.addListener('blur', () =>
+      guard(
+        () => {
+          form.forget(form.values);
+          save.reset();
+        },
+        () => navigation.navigate('Tabs', { screen: 'FoundationInfo' }, { pop: true }),
+      ),
+    ),
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      action={<Button compact variant="secondary" label={t('preview')} onPress={() => setPreviewing(true)} />}
+      header={
+        <Segmented
+          label={t('title')}
+          options={parts.map((value) => ({ value, label: t(value) }))}
+          value={part}
+          onChange={setPart}
+        />
+      }
+      footer={
+        form.dirty && (
+          <>
+            <SaveFailure error={save.error} />
+            <Button label={common('save')} busy={save.busy} onPress={save.run} />
+          </>
+        )
+      }
+    >
+      {part === 'page' && <LogoCard foundation={foundation} />}
+      {part === 'page' && <PageFields form={form} problems={save.problems} />}
+      {part === 'legal' && <LegalFields form={form} problems={save.problems} />}
+      {part === 'team' && <Colleagues />}
+      <Dialog wide visible={previewing} title={t('previewTitle')} onClose={() => setPreviewing(false)}>
+        {form.dirty && <Banner tone="warning" message={t('previewUnsaved')} />}
+        <FoundationProfile
+          foundation={{ ...foundation, ...form.values, retentionMonths: foundation.retentionMonths }}
+        />
+      </Dialog>
+    </Screen>
+  );
+}

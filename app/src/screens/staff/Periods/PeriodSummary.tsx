@@ -1,0 +1,122 @@
+import {
+  daysLeft,
+  formatAmount,
+  formatDay,
+  isClosingSoon,
+  periodState,
+  statusLabels,
+  submittedStatuses,
+  type PeriodWithCounts,
+  type SubmittedStatus,
+} from '@scholarship/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRemoval } from '@/components/manage/useRemoval';
+import { Badge } from '@/components/ui/Badge';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, radius, space } from '@/constants/theme';
+import { useWide } from '@/hooks/useWide';
+import { useCommonText } from '@/i18n/common';
+import { useLanguage } from '@/i18n/language';
+import { useManageText } from '@/i18n/manage';
+import { api } from '@/services/api';
+
+interface PeriodSummaryProps {
+  period: PeriodWithCounts;
+  now: number;
+  onEdit: () => void;
+  onExtend: () => void;
+  onCopy: () => void;
+  onOpen: (status: SubmittedStatus) => void;
+}
+
+const stateTones = { open: 'success', upcoming: 'info', closed: 'neutral' } as const;
+
+export function PeriodSummary({ period, now, onEdit, onExtend, onCopy, onOpen }: PeriodSummaryProps): ReactElement {
+  const t = useManageText();
+  const common = useCommonText();
+  const language = useLanguage();
+  const wide = useWide();
+  const state = periodState(period, now);
+  const left = daysLeft(period, now);
+  const received = submittedStatuses.some((status) => period.counts[status] > 0);
+
+  const removal = useRemoval({
+    question: {
+      title: t('deletePeriodTitle'),
+      message: t('deletePeriodMessage', { title: period.title }),
+      confirmLabel: common('delete'),
+    },
+    remove: () => api.deletePeriod({ params: { id: period.id } }),
+    done: t('periodDeleted'),
+    stale: ['listPeriods', 'getFoundation'],
+  });
+
+  return (
+    <Card testID="period">
+      <View style={styles.facts}>
+        <View style={styles.badges}>
+          <Badge label={t(state)} tone={stateTones[state]} />
+          {state === 'open' && (
+            <Badge
+              label={left ? t('daysLeft', { count: left }) : t('lastDay')}
+              tone={isClosingSoon(period, now) ? 'warning' : 'neutral'}
+            />
+          )}
+          {period.type === 'continuation' && <Badge label={t('continuation')} tone="teal" />}
+        </View>
+        <Text variant="heading">{period.title}</Text>
+        <Text variant="detail">{`${formatDay(period.opensAt, language)} – ${formatDay(period.closesAt, language)}`}</Text>
+        <Text variant="detail">
+          {`${t('terms', { amount: formatAmount(period.monthlyAmount, language), count: period.paymentMonths })} · ${t('documentCount', { count: period.requiredDocTypes.length })}`}
+        </Text>
+      </View>
+
+      {received ? (
+        <View style={styles.counts}>
+          {submittedStatuses.map((status) => (
+            <Touchable key={status} onPress={() => onOpen(status)} style={[styles.count, wide && styles.countInLine]}>
+              <Text variant="rowTitle" color={period.counts[status] ? 'ink' : 'secondary'}>
+                {period.counts[status]}
+              </Text>
+              <Text variant="caption">{statusLabels[status][language]}</Text>
+            </Touchable>
+          ))}
+        </View>
+      ) : (
+        <Text variant="detail">{t('noApplications')}</Text>
+      )}
+
+      <ButtonRow>
+        <Button compact variant="secondary" label={common('edit')} onPress={onEdit} />
+        <Button compact variant="secondary" label={t('extend')} onPress={onExtend} />
+        <View style={styles.trailing}>
+          <IconButton icon="copy-outline" color="secondary" label={t('copy')} onPress={onCopy} />
+          {!received && (
+            <IconButton icon="trash-outline" color="danger" label={common('delete')} onPress={removal.run} />
+          )}
+        </View>
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginBottom: 6 },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  count: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    minWidth: 92,
+    padding: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.pressed,
+  },
+  countInLine: { flexBasis: '15%', paddingHorizontal: space.md },
+  trailing: { flexDirection: 'row', marginLeft: 'auto' },
+});

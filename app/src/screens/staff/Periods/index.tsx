@@ -1,0 +1,78 @@
+import { istanbulDay, periodState, type Period, type PeriodState } from '@scholarship/domain';
+import { useState, type ReactElement } from 'react';
+import { NewButton } from '@/components/manage/NewButton';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { useNow } from '@/hooks/useNow';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useCommonText } from '@/i18n/common';
+import { useLanguage } from '@/i18n/language';
+import { useManageText } from '@/i18n/manage';
+import type { ScreenProps } from '@/navigation/types';
+import { DeadlineEditor } from './DeadlineEditor';
+import { PeriodEditor } from './PeriodEditor';
+import { blankForm, copyOf, formOf, type PeriodForm } from './periodForm';
+import { PeriodSummary } from './PeriodSummary';
+
+const stateOrder: PeriodState[] = ['open', 'upcoming', 'closed'];
+
+export default function Periods({ navigation }: ScreenProps<'Periods'>): ReactElement {
+  const t = useManageText();
+  const common = useCommonText();
+  const language = useLanguage();
+  const now = useNow();
+  const query = usePagedQuery('listPeriods');
+  const [editing, setEditing] = useState<{ start: PeriodForm; period?: Period }>();
+  const [extending, setExtending] = useState<Period>();
+
+  const today = istanbulDay(now);
+  const periods = stateOrder.flatMap((state) => query.items.filter((period) => periodState(period, now) === state));
+  const create = (): void => setEditing({ start: blankForm(today) });
+
+  return (
+    <Screen
+      title={t('periods')}
+      subtitle={t('periodsDetail')}
+      action={<NewButton label={t('newPeriod')} onPress={create} />}
+      onRefresh={query.refresh}
+    >
+      <QueryState query={query}>
+        {() =>
+          periods.length === 0 ? (
+            <EmptyState
+              icon="calendar-outline"
+              title={t('noPeriods')}
+              detail={t('noPeriodsDetail')}
+              action={{ label: t('firstPeriod'), onPress: create }}
+            />
+          ) : (
+            periods.map((period) => (
+              <PeriodSummary
+                key={period.id}
+                period={period}
+                now={now}
+                onEdit={() => setEditing({ start: formOf(period, language), period })}
+                onCopy={() => setEditing({ start: copyOf(period, language) })}
+                onExtend={() => setExtending(period)}
+                onOpen={(status) => navigation.navigate('Applications', { periodId: period.id, status })}
+              />
+            ))
+          )
+        }
+      </QueryState>
+      {query.hasMore && (
+        <Button variant="secondary" label={common('loadMore')} busy={query.loadingMore} onPress={query.loadMore} />
+      )}
+      {editing && (
+        <PeriodEditor
+          {...editing}
+          knownDocTypes={periods.flatMap((period) => period.requiredDocTypes)}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+      {extending && <DeadlineEditor period={extending} today={today} onClose={() => setExtending(undefined)} />}
+    </Screen>
+  );
+}
