@@ -3,9 +3,9 @@ import { and, desc, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { chatBlocks, chatMessages } from '../db/schema/chat';
+import { offsetOf, offsetPage, type PageQuery } from '../http/paging';
 import { found, invalid } from '../http/refusal';
 import { activeMember, findMember } from './membership';
-import { readCursor, type PageRequest } from './rooms';
 
 const toBlock = (row: typeof chatBlocks.$inferSelect): Block => ({ ...row, createdAt: row.createdAt.toISOString() });
 
@@ -45,14 +45,13 @@ export function deleteBlock(ctx: Context, blockerId: string, blockedId: string):
   });
 }
 
-export async function listBlocks(db: Db, blockerId: string, { limit, cursor }: PageRequest): Promise<Page<Block>> {
-  const offset = readCursor(cursor) ?? 0;
+export async function listBlocks(db: Db, blockerId: string, query: PageQuery): Promise<Page<Block>> {
   const rows = await db
     .select()
     .from(chatBlocks)
     .where(eq(chatBlocks.blockerId, blockerId))
     .orderBy(desc(chatBlocks.createdAt), chatBlocks.blockedId)
-    .offset(offset)
-    .limit(limit + 1);
-  return { items: rows.slice(0, limit).map(toBlock), nextCursor: rows.length > limit ? String(offset + limit) : null };
+    .offset(offsetOf(query))
+    .limit(query.limit + 1);
+  return offsetPage(rows.map(toBlock), query);
 }

@@ -3,8 +3,9 @@ import { and, between, eq, gt, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db, Tx } from '../db/database';
 import { chatMembers, chatMessages, chatReports, chatRooms, chatSuspensions } from '../db/schema/chat';
+import { offsetOf, pageOf, type PageQuery } from '../http/paging';
 import { found, invalid, Refusal } from '../http/refusal';
-import { enterRoom, readCursor, toMessage, universityName, type PageRequest, type StoredMessage } from './rooms';
+import { enterRoom, toMessage, universityName, type StoredMessage } from './rooms';
 
 const contextEachSide = 3;
 
@@ -71,16 +72,16 @@ async function messagesAround(db: Db, messages: StoredMessage[]): Promise<Stored
     .orderBy(chatMessages.position);
 }
 
-export async function listReports(db: Db, { limit, cursor }: PageRequest): Promise<Page<ReportInContext>> {
+export async function listReports(db: Db, query: PageQuery): Promise<Page<ReportInContext>> {
   const rows = await db
     .select({ report: chatReports, message: chatMessages, domain: chatRooms.universityDomain })
     .from(chatReports)
     .innerJoin(chatMessages, eq(chatMessages.id, chatReports.messageId))
     .innerJoin(chatRooms, eq(chatRooms.id, chatReports.roomId))
-    .where(and(eq(chatReports.state, 'open'), gt(chatReports.position, readCursor(cursor) ?? 0)))
+    .where(and(eq(chatReports.state, 'open'), gt(chatReports.position, offsetOf(query))))
     .orderBy(chatReports.position)
-    .limit(limit + 1);
-  const page = rows.slice(0, limit);
+    .limit(query.limit + 1);
+  const { items: page, nextCursor } = pageOf(rows, query.limit, ({ report }) => String(report.position));
   const around = await messagesAround(
     db,
     page.map(({ message }) => message),
@@ -92,7 +93,7 @@ export async function listReports(db: Db, { limit, cursor }: PageRequest): Promi
       message: toMessage(message),
       context: around.filter((other) => isNear(other, message)).map(toMessage),
     })),
-    nextCursor: rows.length > limit ? String(page.at(-1)?.report.position) : null,
+    nextCursor,
   };
 }
 

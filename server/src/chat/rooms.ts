@@ -3,15 +3,11 @@ import { universityOf } from '@scholarship/domain/universities';
 import { and, desc, eq, isNull, lt, not, notExists, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { chatBlocks, chatMessages, chatReports, chatRooms } from '../db/schema/chat';
-import { forbidden, found, malformed } from '../http/refusal';
+import { offsetOf, pageOf, type PageQuery } from '../http/paging';
+import { forbidden, found } from '../http/refusal';
 import { activeMember, type Member } from './membership';
 
 export type StoredMessage = typeof chatMessages.$inferSelect;
-
-export interface PageRequest {
-  limit: number;
-  cursor?: string;
-}
 
 export const toMessage = ({
   id,
@@ -33,12 +29,6 @@ export const toMessage = ({
 
 export const universityName = (domain: string | null): string | null =>
   domain && (universityOf(domain)?.name ?? domain);
-
-/** Chat cursors are positions. */
-export function readCursor(cursor: string | undefined): number | undefined {
-  if (cursor && !/^\d{1,9}$/.test(cursor)) throw malformed();
-  return cursor ? Number(cursor) : undefined;
-}
 
 /** The member, provided that the room is General or their own university's. */
 export async function enterRoom(db: Db, userId: string, roomId: string): Promise<Member> {
@@ -65,23 +55,23 @@ export async function readHistory(
   db: Db,
   userId: string,
   roomId: string,
-  { limit, cursor }: PageRequest,
+  query: PageQuery,
 ): Promise<Page<ChatMessage>> {
-  const before = readCursor(cursor);
+  const before = offsetOf(query);
   const rows = await db
     .select()
     .from(chatMessages)
     .where(
       and(
         eq(chatMessages.roomId, roomId),
-        before === undefined ? undefined : lt(chatMessages.position, before),
+        before ? lt(chatMessages.position, before) : undefined,
         visibleTo(db, userId),
       ),
     )
     .orderBy(desc(chatMessages.position))
-    .limit(limit + 1);
-  const items = rows.slice(0, limit).reverse().map(toMessage);
-  return { items, nextCursor: rows.length > limit ? String(items[0]?.position) : null };
+    .limit(query.limit + 1);
+  const page = pageOf(rows.map(toMessage), query.limit, (oldest) => String(oldest.position));
+  return { ...page, items: page.items.reverse() };
 }
 
 export async function listRooms(db: Db, userId: string): Promise<Page<Room>> {

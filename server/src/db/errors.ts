@@ -21,7 +21,9 @@ export const isBadValue = (error: unknown): boolean => /^22\w{3}$/.test(codeOf(e
 
 /** The database is away, overloaded or chose this transaction as a deadlock's loser: trying again can work. */
 export const isUnavailable = (error: unknown): boolean =>
-  /^(08\w{3}|53\w{3}|57P0\d|40P01|ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)$/.test(codeOf(error)) ||
+  /^(08\w{3}|53\w{3}|57P0\d|55000|40P01|ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)$/.test(
+    codeOf(error),
+  ) ||
   /Connection terminated|not queryable|timeout exceeded when trying to connect/.test(rootCause(error).message ?? '');
 
 /** What may be logged of an error. Messages are left out, since they quote query values and addresses. */
