@@ -3,7 +3,7 @@ const typescript = {
   extensionsToTreatAsEsm: ['.ts'],
   transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022', parser: { syntax: 'typescript' } } }] },
 };
-const server = { ...typescript, globalSetup: '<rootDir>/scripts/bundleWorkers.js' };
+const server = { ...typescript, globalSetup: '<rootDir>/scripts/bundleServer.js' };
 
 export default {
   testTimeout: 120_000,

@@ -1,4 +1,3 @@
-import { bundle } from './bundle.js';
-import bundleWorkers from './bundleWorkers.js';
+import bundleServer from './bundleServer.js';
 
-await Promise.all([bundle([{ in: 'server/src/cli/main.ts', out: 'cli' }]), bundleWorkers()]);
+await bundleServer();

@@ -14,3 +14,6 @@ export function run(command, args, { env, ...options } = {}) {
   if (error) throw error;
   if (status !== 0) throw new Error(`Failed: ${command} ${args.join(' ')}`);
 }
+
+/** Runs the npm that started this script. */
+export const npm = (args, options) => run(process.execPath, [process.env.npm_execpath, ...args], options);

@@ -5,11 +5,11 @@ import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { run } from './run.js';
+import { npm, run } from './run.js';
 
 function testOn(url) {
   const jest = ['run', '-s', 'jest', '--', ...process.argv.slice(2), '--selectProjects=server'];
-  run(process.execPath, [process.env.npm_execpath, ...jest], { env: { TEST_DATABASE_URL: url } });
+  npm(jest, { env: { TEST_DATABASE_URL: url } });
 }
 
 // Debian keeps the server's programs off PATH.

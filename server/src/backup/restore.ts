@@ -10,7 +10,8 @@ import { holdsRows, loadTables, schemaVersion } from './tables';
 
 async function unpack(file: string, staging: string): Promise<{ manifest: Manifest; secret: string }> {
   try {
-    await extract({ file, cwd: staging, strict: true, preserveOwner: false });
+    // The asynchronous form goes on writing files after it has failed.
+    extract({ file, cwd: staging, sync: true, strict: true, preserveOwner: false });
     const manifest = JSON.parse(await readFile(manifestFile(staging), 'utf8')) as Manifest;
     return { manifest, secret: await readFile(secretFile(staging), 'utf8') };
   } catch (error) {

@@ -1,17 +1,23 @@
 import { build } from 'esbuild';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { join, parse } from 'node:path';
 import { root } from './run.js';
 
 const outdir = join(root, 'server/dist');
 
-/** Bundles each entry to `server/dist/<name>.js`. The root package's dependencies load files of their own, so they stay outside. */
-export async function bundle(entryPoints) {
+/**
+ * Bundles the command and each worker into `server/dist`. Jest runs it first, since both start outside its transform.
+ * The root package's dependencies load files of their own, so they stay outside.
+ */
+export default async function bundleServer() {
   const { dependencies } = JSON.parse(await readFile(join(root, 'package.json'), 'utf8'));
+  const workers = (await readdir(join(root, 'server/src/workers'))).map((name) => ({
+    in: `server/src/workers/${name}`,
+    out: parse(name).name,
+  }));
   const { outputFiles } = await build({
     absWorkingDir: root,
-    entryPoints,
-    entryNames: '[name]',
+    entryPoints: [{ in: 'server/src/cli/main.ts', out: 'cli' }, ...workers],
     outdir,
     bundle: true,
     platform: 'node',
