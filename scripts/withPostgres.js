@@ -1,16 +1,14 @@
-// Runs the server suite on TEST_DATABASE_URL, or else on a throwaway PostgreSQL of its own on loopback.
+// Runs a command with TEST_DATABASE_URL: the one already set, or else a throwaway PostgreSQL on loopback.
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { npm, run } from './run.js';
+import { run } from './run.js';
 
-function testOn(url) {
-  const jest = ['run', '-s', 'jest', '--', ...process.argv.slice(2), '--selectProjects=server'];
-  npm(jest, { env: { TEST_DATABASE_URL: url } });
-}
+const [command, ...args] = process.argv.slice(2);
+const runOn = (url) => run(command, args, { env: { TEST_DATABASE_URL: url } });
 
 // Debian keeps the server's programs off PATH.
 function program(name) {
@@ -32,13 +30,13 @@ async function freePort() {
   return port;
 }
 
-async function testOnThrowaway() {
+async function runOnThrowaway() {
   const folder = mkdtempSync(join(tmpdir(), 'scholarship-postgres-'));
   const options = { cwd: folder, stdio: ['ignore', 'ignore', 'inherit'], ...owner() };
   if (options.uid) chownSync(folder, options.uid, options.gid);
   const port = await freePort();
   const settings = `-h 127.0.0.1 -p ${port} -k "${folder}" -c max_connections=300`;
-  // Ctrl+C ends the tests; this process stays to stop the database.
+  // Ctrl+C ends the command; this process stays to stop the database.
   process.on('SIGINT', () => {});
   run(
     program('initdb'),
@@ -47,12 +45,12 @@ async function testOnThrowaway() {
   );
   run(program('pg_ctl'), ['start', '-D', 'data', '-l', 'log', '-o', settings], options);
   try {
-    testOn(`postgres://postgres@127.0.0.1:${port}/postgres`);
+    runOn(`postgres://postgres@127.0.0.1:${port}/postgres`);
   } finally {
     run(program('pg_ctl'), ['stop', '-D', 'data', '-m', 'immediate'], options);
     rmSync(folder, { recursive: true });
   }
 }
 
-if (process.env.TEST_DATABASE_URL) testOn(process.env.TEST_DATABASE_URL);
-else await testOnThrowaway();
+if (process.env.TEST_DATABASE_URL) runOn(process.env.TEST_DATABASE_URL);
+else await runOnThrowaway();
