@@ -133,7 +133,8 @@ describe('reuse', () => {
     const { student, params, documents, download } = await draftWithSlots(t, ['transcript'], first.student);
     expect((await student.api.listReusableDocuments({ params })).items).toEqual([original]);
 
-    for (const _tap of [1, 2]) await student.api.reuseDocuments({ params, body: { documentIds: [original.id] } });
+    for (let tap = 0; tap < 2; tap++)
+      await student.api.reuseDocuments({ params, body: { documentIds: [original.id] } });
     await student.api.discardDraft({ params: first.params });
     const copies = await documents();
     expect(copies).toHaveLength(1);

@@ -30,7 +30,7 @@ interface Attempt {
 const notStarted: Attempt = {};
 const retryStatuses = [401, 408, 429];
 
-const useQueue = create<{ uploads: Upload[] }>()(
+export const useUploadQueue = create<{ uploads: Upload[] }>()(
   persist((): { uploads: Upload[] } => ({ uploads: [] }), {
     name: 'uploads',
     storage: createJSONStorage(() => AsyncStorage),
@@ -39,7 +39,7 @@ const useQueue = create<{ uploads: Upload[] }>()(
 );
 const useAttempts = create<Record<string, Attempt | undefined>>(() => ({}));
 
-export const useUploads = (): Upload[] => useQueue((state) => state.uploads);
+export const useUploads = (): Upload[] => useUploadQueue((state) => state.uploads);
 export const useAttempt = (id: string): Attempt => useAttempts((attempts) => attempts[id] ?? notStarted);
 
 export function useUploading(applicationId: string | undefined): boolean {
@@ -49,7 +49,7 @@ export function useUploading(applicationId: string | undefined): boolean {
 
 function setQueue(change: (uploads: Upload[]) => Upload[]): void {
   // When the device refuses the write, the upload still goes ahead; only its Retry will not outlive the app.
-  Promise.resolve(useQueue.setState(({ uploads }) => ({ uploads: change(uploads) }))).catch(console.warn);
+  Promise.resolve(useUploadQueue.setState(({ uploads }) => ({ uploads: change(uploads) }))).catch(console.warn);
 }
 
 /** Cancels the upload if it is under way, and deletes the device's copy. */
@@ -61,7 +61,7 @@ export function dropUpload({ id, file }: Upload): void {
 }
 
 const queuedWith = (key: 'userId' | 'applicationId', value: string): Upload[] =>
-  useQueue.getState().uploads.filter((upload) => upload[key] === value);
+  useUploadQueue.getState().uploads.filter((upload) => upload[key] === value);
 
 export const dropUploads = (applicationId: string): void =>
   queuedWith('applicationId', applicationId).forEach(dropUpload);

@@ -29,12 +29,11 @@ export async function reusableDocuments(ctx: Context, actor: Actor, id: string):
     .map((document) => ({ ...document, uploadedAt: document.uploadedAt.toISOString(), openedAt: [] }));
 }
 
-/** The same for a repeated tap, yet shaped like any upload's id, so that staff cannot tell a copy from an original. */
-const uploadIdOfCopy = (applicationId: string, documentId: string): string =>
-  createHash('sha256')
-    .update(applicationId + documentId)
-    .digest('hex')
-    .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
+/** The same for a repeated tap, yet shaped like the app's upload ids, so that staff cannot tell a copy from an original. */
+function uploadIdOfCopy(applicationId: string, documentId: string): string {
+  const hash = createHash('sha256').update(applicationId).update(documentId).digest();
+  return [0, 4, 8, 12].map((offset) => hash.readUInt32BE(offset)).join('-');
+}
 
 export async function reuseDocuments(
   ctx: Context,
