@@ -1,0 +1,186 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import * as fieldModule from '@/components/ui/Field';
+import * as screenModule from '@/components/ui/Screen';
+import { searchUniversities } from '@/screens/student/ApplicationForm/searchUniversities';
+import { hasUnsyncedWork, wipeSession } from '@/stores/session';
+import { launchApp, withStandIn } from './support/app';
+
+const standIn = withStandIn();
+let staff, student, period, link;
+
+beforeAll(async () => {
+  ({ staff } = await standIn.foundation());
+  period = await standIn.period(staff, { requiredDocTypes: ['transcript'] });
+  link = `foundations/${period.foundationId}/apply/${period.id}`;
+});
+beforeEach(async () => {
+  student = await standIn.student();
+});
+
+const button = (name) => screen.findByRole('button', { name });
+const press = async (name) => fireEvent.press(await button(name));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const goToStep = async (step) =>
+  fireEvent.press(await screen.findByRole('tab', { name: new RegExp(`^Step ${step}:`) }));
+const onServer = async () => (await student.api.listApplications({})).items[0];
+
+async function openDraft(fields) {
+  const draft = await standIn.draft(student, period, fields);
+  await launchApp({ as: student, link });
+  await screen.findByText('Saved to your account');
+  return draft;
+}
+
+test('Acceptance 2: a draft started offline resumes after a cold start, as typed, and syncs on return', async () => {
+  await launchApp({ as: student, link });
+  const start = await button('Start application');
+  await standIn.drop();
+  fireEvent.press(start);
+  await type('National ID', '123');
+  await goToStep(2);
+  await type('GPA', '3,');
+  await screen.findByText('Saved on this device');
+
+  await launchApp({ link: `foundations/${period.foundationId}` });
+  await press(/^Continue draft/);
+  expect(await screen.findByLabelText('GPA')).toHaveDisplayValue('3,');
+  await goToStep(1);
+  expect(await screen.findByLabelText('National ID')).toHaveDisplayValue('123');
+
+  await standIn.reset();
+  await screen.findByText('Saved to your account');
+  expect((await onServer()).answers).toEqual({ fullName: 'Deneme Öğrenci', nationalId: '123', gpa: '3,' });
+});
+
+test('Acceptance 3 and 4: a missing document or consent disables Submit, and each reason leads to its place', async () => {
+  await openDraft({ currentStep: 6, declarationAccepted: true });
+  expect(screen.getByText('Give your explicit consent to submit.')).toBeOnTheScreen();
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'I give my explicit consent' }));
+  expect(screen.queryByText('Give your explicit consent to submit.')).toBeNull();
+  expect(await button('Submit')).toBeDisabled();
+  fireEvent.press(screen.getByText('Add this document.'));
+  expect(await screen.findByTestId('slot-transcript')).toHaveTextContent(/Add this document\./);
+});
+
+test('the review names each missing answer, and its link opens that field', async () => {
+  await openDraft({ currentStep: 6, answers: { householdSize: '', gpa: '78' } });
+  expect(screen.getByText(/4-point value/)).toBeOnTheScreen();
+  await press(/^Household size/);
+  expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
+  await type('Household size', '5');
+  await press('Back to review');
+  expect(screen.queryByText('Fill in this field.')).toBeNull();
+});
+
+test('the server’s refusal of Submit is shown, and the draft stays', async () => {
+  const { id } = await standIn.draft(student, period, {
+    currentStep: 6,
+    consentAccepted: true,
+    declarationAccepted: true,
+  });
+  await student.api.attach(id, 'transcript', await standIn.pdf());
+  await standIn.refuse('submitApplication', 409, { code: 'period_closed', message: 'Period closed' });
+  await launchApp({ as: student, link });
+  await press('Submit');
+  await screen.findByText('Period closed');
+  await standIn.reset();
+  await press('Submit');
+  await screen.findByText('Application submitted');
+  expect(screen.getByText((await onServer()).reference)).toBeOnTheScreen();
+});
+
+test('going to the background sends the edit without waiting for the delay', async () => {
+  const listeners = jest.mocked(AppState.addEventListener).mock;
+  const earlier = listeners.calls.length;
+  await openDraft({ currentStep: 2 });
+  const input = await screen.findByLabelText('Faculty');
+  const sent = jest.spyOn(globalThis, 'fetch');
+  fireEvent.changeText(input, 'Hukuk');
+  await act(async () => listeners.calls.slice(earlier).forEach(([, listener]) => listener('background')));
+  expect(sent).toHaveBeenCalledWith(
+    expect.any(String),
+    expect.objectContaining({ body: expect.stringContaining('Hukuk') }),
+  );
+  sent.mockRestore();
+  await screen.findByText('Saved to your account');
+});
+
+test('a session that expires on step 3 gives step 3 back after signing in, and syncs it', async () => {
+  await openDraft({ currentStep: 3 });
+  await standIn.refuse('saveDraft', 401, { code: 'unauthenticated', message: 'Sign in again.' });
+  await type('Household size', '7');
+  await button('Sign in');
+  await standIn.reset();
+
+  await launchApp({ as: await standIn.account(student.email), link });
+  expect(await screen.findByLabelText('Household size')).toHaveDisplayValue('7');
+  await screen.findByText('Saved to your account');
+  expect((await onServer()).answers.householdSize).toBe('7');
+});
+
+test('the form never says Saved while the device refuses the write', async () => {
+  await openDraft({ currentStep: 2 });
+  const write = jest.mocked(AsyncStorage.setItem);
+  const working = write.getMockImplementation();
+  write.mockImplementation((key, value) =>
+    key.startsWith('draft/') ? Promise.reject(new Error('Disk full')) : working(key, value),
+  );
+  try {
+    await standIn.drop('saveDraft');
+    await type('Faculty', 'Hukuk');
+    await screen.findByText('Not stored yet');
+    expect(screen.getByText(/This device cannot store your draft/)).toBeOnTheScreen();
+    await standIn.reset();
+    await screen.findByText('In your account only');
+    expect(screen.queryByText(/Saved/)).toBeNull();
+  } finally {
+    write.mockImplementation(working);
+  }
+});
+
+test('unsent edits are reported at sign-out, which then wipes them', async () => {
+  await openDraft({ currentStep: 2 });
+  expect(await hasUnsyncedWork(student.user.id)).toBe(false);
+  await standIn.drop();
+  await type('Faculty', 'Hukuk');
+  expect(await hasUnsyncedWork(student.user.id)).toBe(true);
+  await act(() => wipeSession(student.user.id));
+  expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('draft/'))).toEqual([]);
+});
+
+test('a keystroke renders its own field, and neither the others nor any screen', async () => {
+  await standIn.draft(student, period, { currentStep: 3 });
+  const fields = jest.spyOn(fieldModule, 'Field');
+  const screens = jest.spyOn(screenModule, 'Screen');
+  await launchApp({ as: student, link });
+  const input = await screen.findByLabelText('Household size');
+  fields.mockClear();
+  screens.mockClear();
+  fireEvent.changeText(input, '6');
+  expect(fields.mock.calls.map(([props]) => props.label)).toEqual(['Household size']);
+  expect(screens).not.toHaveBeenCalled();
+  await waitFor(async () => expect((await onServer()).answers.householdSize).toBe('6'));
+  screen.unmount();
+  fields.mockRestore();
+  screens.mockRestore();
+});
+
+test('only preparatory and first-year students may have no GPA yet', async () => {
+  await openDraft({ currentStep: 2, answers: { classYear: '1', gpa: '' } });
+  fireEvent.press(screen.getByRole('checkbox', { name: 'No GPA yet' }));
+  expect(screen.getByRole('tab', { name: 'Step 2: Education, complete' })).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('radio', { name: 'Year 2' }));
+  expect(screen.getByRole('tab', { name: 'Step 2: Education, not complete' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('GPA')).toBeOnTheScreen();
+});
+
+test.each([
+  ['ODTÜ', 'Orta Doğu Teknik Üniversitesi'],
+  ['ortadogu', 'Orta Doğu Teknik Üniversitesi'],
+  [' BOGAZICI ', 'Boğaziçi Üniversitesi'],
+  ['teknik yildiz', 'Yıldız Teknik Üniversitesi'],
+])('the university search finds %s', (typed, name) => {
+  expect(searchUniversities(typed)[0]).toBe(name);
+});

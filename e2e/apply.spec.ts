@@ -1,0 +1,286 @@
+import type { Locator, Page } from '@playwright/test';
+import { addDays, istanbulDay, type Period } from '@scholarship/domain';
+import { expect, sampleJpeg, samplePdf, signIn, test, testPassword } from './support';
+
+const button = (page: Page | Locator, name: string | RegExp): Locator =>
+  page.getByRole('button', { name, exact: true });
+const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name, exact: true });
+const box = (page: Page, name: string): Locator => page.getByRole('checkbox', { name });
+const shown = (page: Page, text: string | RegExp): Locator => page.getByText(text).filter({ visible: true }).first();
+const stepTab = (page: Page, step: number): Locator => page.getByRole('tab', { name: `Step ${step}:` });
+
+const openFoundation = (page: Page, period: Period) => page.goto(`/app/foundations/${period.foundationId}`);
+
+async function continueDraft(page: Page, period: Period): Promise<void> {
+  await openFoundation(page, period);
+  await button(page, /^Continue draft/).click();
+}
+
+async function fill(page: Page, answers: Record<string, string>, choices: string[] = []): Promise<void> {
+  for (const [name, value] of Object.entries(answers)) await field(page, name).fill(value);
+  for (const name of choices) await page.getByRole('radio', { name, exact: true }).click();
+}
+
+async function attach(
+  page: Page,
+  docType: string,
+  file: { name: string; mimeType: string; buffer: Buffer },
+): Promise<void> {
+  const slot = page.getByTestId(`slot-${docType}`);
+  const chooser = page.waitForEvent('filechooser');
+  await button(slot, 'Choose file').click();
+  await (await chooser).setFiles(file);
+  await expect(slot.getByRole('button', { name: /^Remove/ })).toBeVisible();
+}
+
+async function consentAndSubmit(page: Page): Promise<void> {
+  await box(page, 'I give my explicit consent').click();
+  await box(page, 'I accept the declaration').click();
+  await button(page, 'Submit').click();
+  await expect(page.getByRole('heading', { name: 'Application submitted' })).toBeVisible();
+}
+
+test('a new student applies, the foundation’s staff read it, and other staff cannot', async ({
+  page,
+  openPage,
+  demo,
+}) => {
+  const { staff } = await demo.foundation('Işıltı Deneme Vakfı');
+  await demo.period(staff);
+
+  await page.goto('/app/');
+  await button(page, 'Create account').click();
+  await expect(field(page, 'Full name')).toBeVisible();
+  await fill(page, { 'Full name': 'Çağrı Örnek', 'E-mail': 'cagri@example.com' });
+  await page.getByLabel('Password', { exact: true }).filter({ visible: true }).fill(testPassword);
+  await button(page, 'Create account').click();
+  await page.getByRole('tab', { name: 'Foundations' }).click();
+  await page.getByPlaceholder('Search foundations').fill('isilti');
+  await page.getByText('Işıltı Deneme Vakfı').click();
+  await button(page, /^Apply/).click();
+  await expect(shown(page, 'Privacy notice')).toBeVisible();
+  await button(page, 'Start application').click();
+
+  await expect(field(page, 'Full name')).toHaveValue('Çağrı Örnek');
+  await fill(page, { 'National ID': '10000000146', 'Birth date': '15.01.2003', Phone: '0 (500) 000 00 00' });
+  await button(page, 'Next').click();
+  await fill(page, { University: 'odtü' });
+  await button(page, 'Orta Doğu Teknik Üniversitesi').click();
+  await expect(field(page, 'Faculty')).toBeFocused();
+  await fill(page, { Faculty: 'Mühendislik', GPA: '3,45' }, ['Year 2']);
+  await button(page, 'Next').click();
+  const family = {
+    'Mother’s monthly net income': '0',
+    'Father’s monthly net income': '12.500,50 TL',
+    'Other monthly net income': '0',
+    'Household size': '4',
+    'Siblings in education': '1',
+  };
+  await fill(page, family, ['Together', 'Rented', 'State dormitory']);
+  await button(page, 'Next').click();
+  await fill(page, { 'Contact’s name': 'Deneme Veli', Relation: 'Anne', 'Contact’s phone': '5300000000' });
+  await button(page, 'Next').click();
+  await attach(page, 'student_certificate', await samplePdf('Öğrenci Belgesi (İTÜ).pdf'));
+  await attach(page, 'transcript', await sampleJpeg('Transkript.jpg'));
+  await button(page, 'Next').click();
+  await consentAndSubmit(page);
+
+  const [row] = (await staff.api.listForReview({})).items;
+  await expect(shown(page, row.reference)).toBeVisible();
+  await button(page, 'Go to Dashboard').click();
+  await expect(shown(page, 'Işıltı Deneme Vakfı')).toBeVisible();
+  await expect(shown(page, /^Submitted$/)).toBeVisible();
+
+  const review = await openPage();
+  await review.setViewportSize({ width: 1280, height: 900 });
+  await signIn(review, staff);
+  await review.getByText('Çağrı Örnek').click();
+  for (const answer of ['10000000146', '15 January 2003', '₺12,500.50', '0530 000 00 00']) {
+    await expect(shown(review, answer)).toBeVisible();
+  }
+  const file = review.waitForResponse((response) => response.headers()['content-type'] === 'image/jpeg');
+  await review.getByRole('button', { name: 'Transkript.jpg' }).click();
+  expect((await file).status()).toBe(200);
+
+  const other = (await demo.foundation()).staff;
+  const outsider = await openPage();
+  await signIn(outsider, other);
+  await outsider.goto(review.url());
+  await expect(shown(outsider, 'This could not be loaded')).toBeVisible();
+  await expect(outsider.getByText('10000000146')).toHaveCount(0);
+  const { documents } = await staff.api.getApplication({ params: { id: row.id } });
+  expect(documents.map((document) => document.mimeType).sort()).toEqual(['application/pdf', 'image/jpeg']);
+  await expect(other.api.getDocumentLink({ params: { id: documents[0].id } })).rejects.toThrow(/403/);
+});
+
+test('Acceptance 2: Continue draft resumes step 1 with its values after the app was closed', async ({
+  page,
+  context,
+  demo,
+}) => {
+  const period = await demo.period((await demo.foundation()).staff);
+  await signIn(page, await demo.student());
+  await openFoundation(page, period);
+  await button(page, /^Apply/).click();
+  await button(page, 'Start application').click();
+  const typed = { 'Full name': 'İpek Deneme', 'National ID': '123', 'Birth date': '15.01.2003', Phone: '0500 000' };
+  await fill(page, typed);
+  await page.close();
+
+  const reopened = await context.newPage();
+  await continueDraft(reopened, period);
+  await expect(shown(reopened, 'Step 1 of 6')).toBeVisible();
+  for (const [name, value] of Object.entries(typed)) await expect(field(reopened, name)).toHaveValue(value);
+
+  await button(reopened, 'Next').click();
+  await expect(shown(reopened, 'The national ID has 11 digits.')).toBeVisible();
+  await expect(field(reopened, 'National ID')).toBeFocused();
+  await button(reopened, 'Next').click();
+  await expect(shown(reopened, 'Step 2 of 6')).toBeVisible();
+});
+
+test('Acceptance 3: a missing document disables Submit and its slot is highlighted', async ({ page, demo }) => {
+  const period = await demo.period((await demo.foundation()).staff);
+  const student = await demo.student();
+  const { id } = await demo.draft(student, period, {
+    currentStep: 6,
+    consentAccepted: true,
+    declarationAccepted: true,
+  });
+  await student.api.attach(id, 'student_certificate', await samplePdf());
+  await signIn(page, student);
+  await continueDraft(page, period);
+
+  await expect(button(page, 'Submit')).toBeDisabled();
+  await button(page, /^Transcript/).click();
+  await expect(page.getByTestId('slot-transcript')).toContainText('Add this document.');
+  await expect(page.getByTestId('slot-transcript')).toHaveCSS('border-top-color', 'rgb(215, 45, 32)');
+  await expect(page.getByTestId('slot-student_certificate')).not.toContainText('Add this document.');
+  await attach(page, 'transcript', await samplePdf());
+  await button(page, 'Back to review').click();
+  await expect(button(page, 'Submit')).toBeEnabled();
+});
+
+test('Acceptance 4: without consent Submit is blocked with the consent message', async ({ page, demo }) => {
+  const period = await demo.period((await demo.foundation()).staff, { requiredDocTypes: [] });
+  const student = await demo.student();
+  await demo.draft(student, period, { currentStep: 6, declarationAccepted: true });
+  await signIn(page, student);
+  await continueDraft(page, period);
+
+  await expect(shown(page, 'Give your explicit consent to submit.')).toBeVisible();
+  await expect(button(page, 'Submit')).toBeDisabled();
+  await box(page, 'I give my explicit consent').click();
+  await expect(button(page, 'Submit')).toBeEnabled();
+});
+
+test('Acceptance 10: Renew asks for the enrollment confirmation, and unchecked blocks Submit', async ({
+  page,
+  demo,
+}) => {
+  const { staff } = await demo.foundation();
+  const student = await demo.student();
+  await demo.approved(student, await demo.period(staff), staff);
+  const renewal = await demo.period(staff, { title: 'Devam Bursu', type: 'continuation', requiredDocTypes: [] });
+  await signIn(page, student);
+  await openFoundation(page, renewal);
+  await button(page, /^Renew/).click();
+  await button(page, 'Fill from my last application').click();
+
+  await stepTab(page, 6).click();
+  await box(page, 'I give my explicit consent').click();
+  await box(page, 'I accept the declaration').click();
+  await button(page, /^Current enrollment document/).click();
+  await expect(shown(page, 'Step 2 of 6')).toBeVisible();
+  await expect(page.getByTestId('slot-enrollment')).toBeInViewport();
+  await attach(page, 'enrollment', await samplePdf());
+  await button(page, 'Back to review').click();
+
+  await expect(button(page, 'Submit')).toBeDisabled();
+  await button(page, /Confirm that you are still enrolled/).click();
+  await box(page, 'I am still enrolled').click();
+  await button(page, 'Back to review').click();
+  await button(page, 'Submit').click();
+  await expect(page.getByRole('heading', { name: 'Application submitted' })).toBeVisible();
+});
+
+test('losing the API in mid-form loses nothing', async ({ page, demo }) => {
+  const period = await demo.period((await demo.foundation()).staff, { requiredDocTypes: [] });
+  const student = await demo.student();
+  const { id } = await demo.draft(student, period, { currentStep: 2 });
+  await signIn(page, student);
+  await continueDraft(page, period);
+  await fill(page, { Faculty: 'Hukuk' });
+  await expect(shown(page, 'Saved to your account')).toBeVisible();
+
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app/'),
+    (route) => route.abort(),
+  );
+  await fill(page, { GPA: '3,9' });
+  await button(page, 'Next').click();
+  await fill(page, { 'Short statement': 'Bağlantı yokken yazıldı.' });
+  await expect(shown(page, 'Saved on this device')).toBeVisible();
+  await page.reload();
+  await expect(field(page, 'Short statement')).toHaveValue('Bağlantı yokken yazıldı.');
+  await stepTab(page, 6).click();
+  await box(page, 'I give my explicit consent').click();
+  await box(page, 'I accept the declaration').click();
+  await expect(shown(page, 'No connection')).toBeVisible();
+  await expect(button(page, 'Submit')).toBeDisabled();
+
+  await page.unrouteAll();
+  await expect(shown(page, 'Saved to your account')).toBeVisible();
+  await button(page, 'Submit').click();
+  await expect(page.getByRole('heading', { name: 'Application submitted' })).toBeVisible();
+  const { answers } = await student.api.getApplication({ params: { id } });
+  expect(answers).toMatchObject({ faculty: 'Hukuk', gpa: '3.90', statement: 'Bağlantı yokken yazıldı.' });
+});
+
+test('a second application takes at most 15 taps and no typing', async ({ page, demo }) => {
+  const student = await demo.student();
+  const first = await demo.submitted(student, await demo.period((await demo.foundation()).staff));
+  const { staff } = await demo.foundation();
+  const period = await demo.period(staff);
+  await signIn(page, student);
+  await openFoundation(page, period);
+  let taps = 0;
+  await page.exposeFunction('countTap', () => taps++);
+  await page.evaluate('addEventListener("pointerdown", () => countTap(), true)');
+
+  await button(page, /^Apply/).click();
+  await button(page, 'Fill from my last application').click();
+  for (let step = 1; step < 5; step++) await button(page, 'Next').click();
+  await button(page, 'Reuse 2 documents').click();
+  await expect(stepTab(page, 5)).toHaveAccessibleName('Step 5: Documents, complete');
+  await button(page, 'Next').click();
+  await expect(box(page, 'I give my explicit consent')).not.toBeChecked();
+  await consentAndSubmit(page);
+
+  expect(taps).toBe(11);
+  const [{ id }] = (await staff.api.listForReview({})).items;
+  expect(await staff.api.getApplication({ params: { id } })).toMatchObject({
+    answers: first.answers,
+    contactPerson: first.contactPerson,
+  });
+});
+
+test('a draft stays readable after its period closed, and can be discarded', async ({ page, demo }) => {
+  const { staff } = await demo.foundation();
+  const period = await demo.period(staff);
+  const student = await demo.student();
+  await demo.draft(student, period);
+  await staff.api.updatePeriod({ params: { id: period.id }, body: { closesAt: addDays(istanbulDay(Date.now()), -1) } });
+  await signIn(page, student);
+  await page.goto(`/app/foundations/${period.foundationId}/apply/${period.id}`);
+
+  await expect(shown(page, 'Period closed')).toBeVisible();
+  await expect(shown(page, 'Mühendislik Fakültesi')).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+  await expect(button(page, 'Submit')).toBeDisabled();
+
+  await button(page, 'Discard draft').click();
+  await button(page.getByRole('dialog'), 'Discard draft').click();
+  await expect(shown(page, 'No applications yet')).toBeVisible();
+  expect((await student.api.listApplications({})).items).toEqual([]);
+});
