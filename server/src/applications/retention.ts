@@ -4,8 +4,7 @@ import type { Context } from '../context';
 import type { Tx } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { applications, events } from '../db/schema/applications';
-import { follows, foundations, periods } from '../db/schema/foundations';
-import { notices } from '../db/schema/notices';
+import { foundations, periods } from '../db/schema/foundations';
 import { payments } from '../db/schema/payments';
 import { removeFiles } from '../documents/storage';
 import { chunked } from './chunked';
@@ -36,10 +35,8 @@ export const retainedApplications = (ctx: Context, userId: string): Promise<Reta
     .where(and(eq(applications.studentId, userId), ne(applications.status, 'draft')))
     .orderBy(applications.submittedAt);
 
-/** Removes a closing account's drafts, follows and notices, and returns the files to remove after the commit. */
+/** Removes a closing account's drafts, and returns the files to remove after the commit. */
 export async function discardDraftsOf(_ctx: Context, tx: Tx, userId: string): Promise<string[]> {
-  await tx.delete(follows).where(eq(follows.userId, userId));
-  await tx.delete(notices).where(eq(notices.userId, userId));
   return deleteApplications(tx, and(eq(applications.studentId, userId), eq(applications.status, 'draft')));
 }
 

@@ -1,6 +1,5 @@
 import {
   fields,
-  fromKurus,
   limits,
   type ApplicationRow,
   type Page,
@@ -9,8 +8,9 @@ import {
   type RouteQuery,
   type SelectedApplication,
   type StatusCounts,
+  type SubmittedStatus,
 } from '@scholarship/domain';
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, count, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { applications, statusCounts } from '../db/schema/applications';
 import { periods } from '../db/schema/foundations';
@@ -19,20 +19,22 @@ import { sumCounts } from './counts';
 import { selectionTooLarge } from './refusals';
 import { reviewShape, reviewSql } from './reviewFilter';
 
-const rowColumns = {
-  id: applications.id,
-  foundationId: applications.foundationId,
-  periodId: applications.periodId,
-  type: applications.type,
-  status: sql<ApplicationRow['status']>`${applications.status}`,
-  reference: sql<string>`${applications.reference}`,
-  submittedAt: sql<string>`to_char(${applications.submittedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
-  updatedAt: sql<string>`to_char(${applications.updatedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
-  answers: sql<ApplicationRow['answers']>`${applications.summary}`,
-  householdIncome: sql`${applications.incomeKurus}`.mapWith((kurus) => fromKurus(Number(kurus))),
-};
+const iso = (column: Column): SQL => sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-type Prepared<Row> = { execute: (values: Record<string, unknown>) => Promise<Row[]> };
+// One JSON value a row: mapping ten columns of fifty rows in Node cost more than the rest of the request.
+const row = sql<ApplicationRow>`json_build_object(
+  'id', ${applications.id},
+  'foundationId', ${applications.foundationId},
+  'periodId', ${applications.periodId},
+  'type', ${applications.type},
+  'status', ${applications.status},
+  'reference', ${applications.reference},
+  'submittedAt', ${iso(applications.submittedAt)},
+  'updatedAt', ${iso(applications.updatedAt)},
+  'answers', ${applications.summary},
+  'householdIncome', ${applications.incomeKurus} / 100.0)`;
+
+type PageStatement = { execute: (values: Record<string, unknown>) => Promise<{ row: ApplicationRow }[]> };
 type ListForReview = (foundationId: string, query: RouteQuery<'listForReview'>) => Promise<ReviewPage>;
 
 export function prepareReviewList(ctx: Context): ListForReview {
@@ -44,16 +46,12 @@ export function prepareReviewList(ctx: Context): ListForReview {
       and(eq(periods.id, statusCounts.periodId), eq(periods.foundationId, sql.placeholder('foundationId'))),
     )
     .prepare('review_counts');
-  const pages = new Map<string, Prepared<ApplicationRow>>();
+  const pages = new Map<string, PageStatement>();
 
-  function pageStatement(
-    name: string,
-    foundationId: string,
-    query: RouteQuery<'listForReview'>,
-  ): Prepared<ApplicationRow> {
+  function pageStatement(name: string, foundationId: string, query: RouteQuery<'listForReview'>): PageStatement {
     const { where, whereAfter, orderBy } = reviewSql(foundationId, query);
     const statement = ctx.db
-      .select(rowColumns)
+      .select({ row })
       .from(applications)
       .where(query.cursor ? whereAfter : where)
       .orderBy(...orderBy)
@@ -80,9 +78,13 @@ export function prepareReviewList(ctx: Context): ListForReview {
       statement.execute({ ...values, after: query.cursor, limit: query.limit + 1 }),
       countsOf.execute({ foundationId }),
     ]);
-    const counts = sumCounts(countRows.filter((row) => !query.periodId || row.periodId === query.periodId));
+    const counts = sumCounts(countRows.filter(({ periodId }) => !query.periodId || periodId === query.periodId));
     return {
-      ...pageOf(rows, query.limit, (last) => last.id),
+      ...pageOf(
+        rows.map((found) => found.row),
+        query.limit,
+        (last) => last.id,
+      ),
       total: await totalOf(foundationId, query, counts),
       counts,
     };
@@ -98,7 +100,7 @@ export async function selectApplications(
   const items = await ctx.db
     .select({
       id: applications.id,
-      status: rowColumns.status,
+      status: sql<SubmittedStatus>`${applications.status}`,
       fullName: sql<string>`${applications.summary} ->> 'fullName'`,
     })
     .from(applications)
