@@ -45,6 +45,7 @@ export default function Room({ route }: ScreenProps<'Room'>): ReactElement {
       >
         {history && (history.items.length > 0 || earlier) ? (
           <FlatList
+            testID="messages"
             inverted
             data={history.items}
             keyExtractor={(message) => message.id}
