@@ -1,4 +1,4 @@
-import { periodState, type FormValues, type FoundationPage, type Period } from '@scholarship/domain';
+import { periodState, type FormValues, type FoundationPage, type Period, type Status } from '@scholarship/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
@@ -28,7 +28,7 @@ export interface Visitor {
   answers: FormValues;
   followButton: ReactNode;
   /** A closed period is listed only for those who hold an application in it. */
-  hasApplied: (period: Period) => boolean;
+  statusIn: (period: Period) => Status | undefined;
   actionFor: (period: Period) => ReactNode;
 }
 
@@ -43,7 +43,7 @@ export function FoundationProfile({ foundation, visitor }: Props): ReactElement 
   const contacts = contactWays.filter(({ field }) => foundation[field]);
   const rank = (period: Period): number => stateOrder.indexOf(periodState(period, now));
   const periods = foundation.periods
-    .filter((period) => periodState(period, now) !== 'closed' || visitor?.hasApplied(period))
+    .filter((period) => periodState(period, now) !== 'closed' || visitor?.statusIn(period))
     .sort((a, b) => rank(a) - rank(b) || a.closesAt.localeCompare(b.closesAt));
 
   return (
@@ -80,6 +80,7 @@ export function FoundationProfile({ foundation, visitor }: Props): ReactElement 
             period={period}
             now={now}
             answers={visitor?.answers ?? {}}
+            status={visitor?.statusIn(period)}
             action={visitor?.actionFor(period)}
           />
         ))}

@@ -10,9 +10,11 @@ import {
   periodState,
   type FormValues,
   type Period,
+  type Status,
 } from '@scholarship/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OwnStatusBadge } from '@/components/application/OwnStatusBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
@@ -24,16 +26,17 @@ import { IconLine, iconListStyle } from './IconLine';
 import { PeriodHintList } from './PeriodHintList';
 import { describeDeadline, timeLeft } from './periodWording';
 
-export const periodTones = { open: 'success', upcoming: 'info', closed: 'neutral' } as const;
+const periodTones = { open: 'success', upcoming: 'info', closed: 'neutral' } as const;
 
 interface Props {
   period: Period;
   now: number;
   answers: FormValues;
+  status?: Status;
   action?: ReactNode;
 }
 
-export function PeriodCard({ period, now, answers, action }: Props): ReactElement {
+export function PeriodCard({ period, now, answers, status, action }: Props): ReactElement {
   const t = useFoundationText();
   const language = useLanguage();
   const state = periodState(period, now);
@@ -51,6 +54,7 @@ export function PeriodCard({ period, now, answers, action }: Props): ReactElemen
           <Badge label={timeLeft(period, now, language)} tone={isClosingSoon(period, now) ? 'warning' : 'neutral'} />
         )}
         {period.type === 'continuation' && <Badge label={t('renewalOnly')} tone="teal" />}
+        {status && <OwnStatusBadge status={status} />}
       </View>
       {state !== 'closed' && (
         <>

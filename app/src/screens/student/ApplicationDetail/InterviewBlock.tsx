@@ -93,6 +93,11 @@ export function InterviewBlock({ interview, phone, now }: Props): ReactElement {
           {destination !== '' && action('copy-outline', t('copyAddress'), () => copyText(destination))}
         </View>
       </Part>
+      {ahead && (
+        <View style={styles.part}>
+          <InterviewReply interview={interview} />
+        </View>
+      )}
       {interview.bring !== '' && (
         <Part icon="briefcase-outline" label={t('bring')}>
           <Text selectable>{interview.bring}</Text>
@@ -107,11 +112,6 @@ export function InterviewBlock({ interview, phone, now }: Props): ReactElement {
         <Part icon="call-outline" label={t('phone')}>
           <View style={styles.actions}>{action('call-outline', phone, () => callPhone(phone))}</View>
         </Part>
-      )}
-      {ahead && (
-        <View style={styles.part}>
-          <InterviewReply interview={interview} />
-        </View>
       )}
     </Card>
   );

@@ -18,17 +18,22 @@ export function InterviewReply({ interview }: { interview: Interview }): ReactEl
   const t = useInterviewText();
   const common = useCommonText();
   const online = useOnline();
-  const [declining, setDeclining] = useState(false);
+  // The interview as it stood when the dialog opened, so that a move meanwhile is not declined unseen.
+  const [declining, setDeclining] = useState<Interview | null>(null);
   const [reason, setReason] = useState('');
-  const { applicationId: id, sequence, reply, replyReason } = interview;
+  const { applicationId: id, reply, replyReason } = interview;
 
   const send = useAction(async (answer: Reply) => {
-    const body = { reply: answer, reason: answer === 'declined' ? reason : '', sequence };
+    const body = {
+      reply: answer,
+      reason: answer === 'declined' ? reason : '',
+      sequence: (declining ?? interview).sequence,
+    };
     // A refusal may mean that the interview moved, so the screen is refreshed either way.
     await api
       .replyToInterview({ params: { id }, body })
       .finally(() => invalidate('getApplication', 'listApplications'));
-    setDeclining(false);
+    setDeclining(null);
   });
   const reasonProblem = send.problems.reason;
   const failure = send.error && !reasonProblem && <Banner tone="danger" message={send.error.message} />;
@@ -55,16 +60,16 @@ export function InterviewReply({ interview }: { interview: Interview }): ReactEl
             label={t('decline')}
             variant="secondary"
             disabled={!online}
-            onPress={() => setDeclining(true)}
+            onPress={() => setDeclining(interview)}
             style={styles.choice}
           />
         )}
       </View>
       {!online && <Text variant="caption">{common('noConnection')}</Text>}
       <Dialog
-        visible={declining}
+        visible={declining !== null}
         title={t('declineTitle')}
-        onClose={() => setDeclining(false)}
+        onClose={() => setDeclining(null)}
         footer={<Button label={t('send')} busy={send.busy} onPress={() => send.run('declined')} />}
       >
         <Field

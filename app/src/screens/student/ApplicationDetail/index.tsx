@@ -13,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { useOwnApplications } from '@/hooks/useOwnApplications';
@@ -88,9 +89,9 @@ export default function ApplicationDetail({ route, navigation }: ScreenProps<'Ap
                   <DocumentList documents={detail.documents} showOpenings />
                 </Card>
               )}
-              <Card title={t('answers')}>
+              <Section title={t('answers')}>
                 <AnswerSummary form={detail} renewal={detail.type === 'continuation'} />
-              </Card>
+              </Section>
               {canMove(detail.status, 'withdrawn', 'student') && <WithdrawButton id={id} />}
             </>
           )

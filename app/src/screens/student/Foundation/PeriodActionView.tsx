@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDay, periodAction, type Period } from '@scholarship/domain';
 import type { ReactElement } from 'react';
-import { StatusBadge } from '@/components/application/StatusBadge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useNow } from '@/hooks/useNow';
@@ -26,16 +25,8 @@ export function PeriodActionView({ period, standings }: Props): ReactElement {
   const action = periodAction(period, { status: standing?.status, approvedBefore }, useNow());
 
   if (standing) {
-    return (
-      <>
-        {action === 'view' && <StatusBadge status={standing.status} />}
-        <Button
-          label={t(action)}
-          variant={action === 'view' ? 'secondary' : 'primary'}
-          onPress={() => openStanding(standing)}
-        />
-      </>
-    );
+    const variant = action === 'view' ? 'secondary' : 'primary';
+    return <Button label={t(action)} variant={variant} onPress={() => openStanding(standing)} />;
   }
   if (action === 'apply' || action === 'renew') {
     const start = (): void =>

@@ -51,7 +51,7 @@ export default function Foundation({ route }: ScreenProps<'Foundation'>): ReactE
             visitor={{
               answers: latestAnswers(standings),
               followButton: <FollowButton foundation={foundation} />,
-              hasApplied: (period) => here.some((standing) => standing.period.id === period.id),
+              statusIn: (period) => here.find((standing) => standing.period.id === period.id)?.status,
               actionFor: (period) => (
                 <QueryState query={own}>{() => <PeriodActionView period={period} standings={here} />}</QueryState>
               ),

@@ -1,7 +1,7 @@
-import { formatAmount, statusLabels, type Status } from '@scholarship/domain';
+import { formatAmount, type Status } from '@scholarship/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { statusTones } from '@/components/application/StatusBadge';
+import { OwnStatusBadge } from '@/components/application/OwnStatusBadge';
 import { timeLeft } from '@/components/foundation/periodWording';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
@@ -14,7 +14,6 @@ import type { Listing } from './directory';
 
 interface Props {
   listing: Listing;
-  /** Of the student's latest application to this foundation. */
   status?: Status;
   now: number;
   onOpen: (id: string) => void;
@@ -29,7 +28,7 @@ export const FoundationRow = memo(function FoundationRow({ listing, status, now,
     <Row
       testID="foundation-row"
       title={foundation.name}
-      detail={period?.type === 'continuation' ? `${amount} · ${t('renewalOnly')}` : (amount ?? t('noPeriod'))}
+      detail={period?.type === 'continuation' ? `${amount} · ${t('renewalOnly')}` : (amount ?? t('noOpenPeriod'))}
       left={<Avatar name={foundation.name} uri={foundation.logoUrl} />}
       onPress={() => onOpen(foundation.id)}
     >
@@ -41,12 +40,7 @@ export const FoundationRow = memo(function FoundationRow({ listing, status, now,
               {timeLeft(period, now, language)}
             </Text>
           )}
-          {status && (
-            <Badge
-              label={t('yourApplication', { status: statusLabels[status][language] })}
-              tone={statusTones[status]}
-            />
-          )}
+          {status && <OwnStatusBadge status={status} />}
         </View>
       )}
     </Row>

@@ -1,4 +1,5 @@
 import {
+  awaitsDecision,
   foldText,
   isClosingSoon,
   periodState,
@@ -6,8 +7,10 @@ import {
   type DirectoryEntry,
   type Instant,
   type PeriodState,
+  type Status,
 } from '@scholarship/domain';
 import Fuse from 'fuse.js';
+import type { Standing } from '../useStandings';
 
 export const directoryFilters = ['all', 'open', 'closingSoon', 'openingSoon', 'followed'] as const;
 export type DirectoryFilter = (typeof directoryFilters)[number];
@@ -42,6 +45,13 @@ function toListing(foundation: DirectoryEntry, now: Instant): Listing {
       followed: foundation.following,
     },
   };
+}
+
+/** The student's status for a row. Beside a new period, an earlier one's outcome would read as if they had applied. */
+export function statusAt({ foundation, period }: Listing, standings: Standing[]): Status | undefined {
+  const here = standings.filter((standing) => standing.foundation.id === foundation.id);
+  const current = here.find((standing) => foundation.periods.some(({ id }) => id === standing.period.id));
+  return (current ?? here.find(({ status }) => !period || awaitsDecision(status)))?.status;
 }
 
 function orderKey({ foundation, state, period }: Listing): string {

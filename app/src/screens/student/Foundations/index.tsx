@@ -1,6 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { istanbulDay, istanbulInstant } from '@scholarship/domain';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentPropsWithRef,
+  type ReactElement,
+} from 'react';
+import type { FlatList } from 'react-native';
 import { FilterChips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/ListScreen';
@@ -11,7 +21,7 @@ import { useOwnApplications } from '@/hooks/useOwnApplications';
 import { useQuery } from '@/hooks/useQuery';
 import { useFoundationText } from '@/i18n/foundations';
 import { useStandings } from '../useStandings';
-import { directoryFilters, indexDirectory, type DirectoryFilter } from './directory';
+import { directoryFilters, indexDirectory, statusAt, type DirectoryFilter, type Listing } from './directory';
 import { FoundationRow } from './FoundationRow';
 
 export default function Foundations(): ReactElement {
@@ -29,6 +39,11 @@ export default function Foundations(): ReactElement {
   const searched = useDeferredValue(typed);
   const listings = useMemo(() => search(searched, filter), [search, searched, filter]);
 
+  const listRef = useRef<FlatList<Listing>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searched, filter]);
+
   const open = useCallback((id: string) => navigation.navigate('Foundation', { id }), [navigation]);
   const showAll = (): void => {
     setTyped('');
@@ -44,6 +59,19 @@ export default function Foundations(): ReactElement {
   ) : (
     <QueryState query={query}>{() => <EmptyState icon="business-outline" title={t('noFoundations')} />}</QueryState>
   );
+
+  const list: ComponentPropsWithRef<typeof FlatList<Listing>> = {
+    ref: listRef,
+    testID: 'directory',
+    data: listings,
+    // Each keystroke redraws the mounted rows, and the default keeps 21 screens of them.
+    windowSize: 7,
+    keyExtractor: (listing) => listing.foundation.id,
+    renderItem: ({ item }) => (
+      <FoundationRow listing={item} status={statusAt(item, standings)} now={today} onOpen={open} />
+    ),
+    ListEmptyComponent: empty,
+  };
 
   return (
     <ListScreen
@@ -61,19 +89,7 @@ export default function Foundations(): ReactElement {
           />
         </>
       }
-      list={{
-        data: listings,
-        keyExtractor: (listing) => listing.foundation.id,
-        renderItem: ({ item }) => (
-          <FoundationRow
-            listing={item}
-            status={standings.find(({ foundation }) => foundation.id === item.foundation.id)?.status}
-            now={today}
-            onOpen={open}
-          />
-        ),
-        ListEmptyComponent: empty,
-      }}
+      list={list}
     />
   );
 }
