@@ -57,7 +57,7 @@ export function DayStrip({ days, value, today, onChange }: DayStripProps): React
 
 const styles = StyleSheet.create({
   bleed: { flexGrow: 0, marginHorizontal: -space.gutter },
-  strip: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.gutter },
+  strip: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.xs },
   day: {
     minWidth: 96,
     alignItems: 'center',

@@ -14,10 +14,10 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, sizes, space } from '@/constants/theme';
-import { useWide } from '@/hooks/useWide';
 import { useLanguage } from '@/i18n/language';
 import { useReviewText } from '@/i18n/review';
 import { toggleSelected, useReviewWork } from '@/stores/review';
+import { useTable } from './useTable';
 
 const figureNames = ['gpa', 'income', 'submitted'] as const;
 
@@ -44,7 +44,7 @@ export function TableHead(): ReactElement {
 export function ApplicantRow({ row, onOpen }: { row: ApplicationRow; onOpen: (id: string) => void }): ReactElement {
   const t = useReviewText();
   const language = useLanguage();
-  const wide = useWide();
+  const wide = useTable();
   const selected = useReviewWork((work) => work.selection.has(row.id));
   const { fullName, nationalId, university, classYear = '', gpa } = row.answers;
   const figures = {
@@ -53,7 +53,7 @@ export function ApplicantRow({ row, onOpen }: { row: ApplicationRow; onOpen: (id
     submitted: formatDay(istanbulDay(row.submittedAt), language, 'short'),
   };
   const who = (
-    <View style={wide && columns.applicant}>
+    <View style={wide ? columns.applicant : styles.name}>
       <Text variant="rowTitle">{fullName}</Text>
       <Text variant="caption">
         {row.reference} · {nationalId}
@@ -93,7 +93,10 @@ export function ApplicantRow({ row, onOpen }: { row: ApplicationRow; onOpen: (id
           </>
         ) : (
           <>
-            {who}
+            <View style={styles.top}>
+              {who}
+              <StatusBadge status={row.status} />
+            </View>
             <Text variant="detail">
               {university} · {optionLabel('answers.classYear', classYear, language)}
             </Text>
@@ -105,7 +108,6 @@ export function ApplicantRow({ row, onOpen }: { row: ApplicationRow; onOpen: (id
                 </View>
               ))}
             </View>
-            <StatusBadge status={row.status} />
           </>
         )}
       </Touchable>
@@ -149,6 +151,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
   },
   stack: { gap: space.sm, padding: space.md, paddingLeft: space.xs },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  name: { flexShrink: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
   number: { fontVariant: ['tabular-nums'] },
 });

@@ -14,10 +14,10 @@ import { CountTile } from '@/components/ui/CountTile';
 import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/theme';
 import { useQuery } from '@/hooks/useQuery';
-import { useWide } from '@/hooks/useWide';
 import { useLanguage } from '@/i18n/language';
 import { useReviewText } from '@/i18n/review';
 import type { ListFilter } from '@/stores/review';
+import { useTable } from './useTable';
 
 interface FiltersProps {
   filter: ListFilter;
@@ -30,7 +30,7 @@ interface FiltersProps {
 export function Filters({ filter, counts, search, onSearch, onChange }: FiltersProps): ReactElement {
   const t = useReviewText();
   const language = useLanguage();
-  const wide = useWide();
+  const wide = useTable();
   const periods = useQuery('listPeriods', { query: { limit: limits.pageRows } }).data?.items ?? [];
   return (
     <View style={styles.filters}>

@@ -18,7 +18,6 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { useWide } from '@/hooks/useWide';
 import { useCommonText } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
 import { useReviewText } from '@/i18n/review';
@@ -30,6 +29,7 @@ import { ApplicantRow, TableHead, toSelected } from './ApplicantRow';
 import { BulkStatusDialog } from './BulkStatusDialog';
 import { Filters } from './Filters';
 import { SelectionBar } from './SelectionBar';
+import { useTable } from './useTable';
 
 const typingPauseMs = 250;
 const workbookType = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
@@ -39,7 +39,7 @@ export default function Applications({ navigation, route }: ScreenProps<'Applica
   const t = useReviewText();
   const common = useCommonText();
   const language = useLanguage();
-  const wide = useWide();
+  const wide = useTable();
   const [search, setSearch] = useState('');
   const [q, setQ] = useState('');
   const [sort, setSort] = useState<ReviewSort>('date');

@@ -3,6 +3,7 @@ import { awaitsDecision } from '@scholarship/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Checkbox } from '@/components/ui/Checkbox';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { toast } from '@/components/ui/overlays';
 import { Screen } from '@/components/ui/Screen';
@@ -23,12 +24,18 @@ export default function InviteMany({ navigation }: ScreenProps<'InviteMany'>): R
   const [form, setForm] = useState(blankPlan);
   const [proposal, setProposal] = useState<Proposal>();
   const [sentFor, setSentFor] = useState<string>();
-  const applicants = selected.filter(({ status }) => awaitsDecision(status));
-  const invitedBefore = applicants.filter(({ status }) => status === 'interview').length;
+  const [moveInvited, setMoveInvited] = useState(false);
+  const undecided = selected.filter(({ status }) => awaitsDecision(status));
+  const uninvited = undecided.filter(({ status }) => status !== 'interview');
+  const invitedBefore = undecided.length - uninvited.length;
+  const onlyMoves = uninvited.length === 0;
+  const applicants = moveInvited || onlyMoves ? undecided : uninvited;
 
   const unsent = form !== blankPlan && !sentFor;
   const guard = useDiscardGuard(unsent);
-  usePreventRemove(unsent, ({ data }) => guard(() => navigation.dispatch(data.action)));
+  usePreventRemove(unsent, ({ data }) =>
+    proposal ? setProposal(undefined) : guard(() => navigation.dispatch(data.action)),
+  );
   // Leaves a render after sending, once the guard above has let go.
   useEffect(() => {
     if (sentFor) navigation.popTo('Tabs', { screen: 'Agenda', params: { day: sentFor } });
@@ -72,10 +79,17 @@ export default function InviteMany({ navigation }: ScreenProps<'InviteMany'>): R
         </>
       }
     >
-      {applicants.length < selected.length && (
-        <Banner tone="neutral" message={t('leftOut', { n: selected.length - applicants.length })} />
+      {undecided.length < selected.length && (
+        <Banner tone="neutral" message={t('leftOut', { n: selected.length - undecided.length })} />
       )}
-      {invitedBefore > 0 && <Banner tone="warning" message={t('alreadyInvited', { n: invitedBefore })} />}
+      {invitedBefore > 0 && (
+        <Checkbox
+          label={t('alreadyInvited', { n: invitedBefore })}
+          checked={moveInvited || onlyMoves}
+          disabled={onlyMoves}
+          onChange={setMoveInvited}
+        />
+      )}
       <PlanFields
         form={form}
         problems={preview.problems}

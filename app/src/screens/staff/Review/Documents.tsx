@@ -5,6 +5,8 @@ import { DocumentList } from '@/components/documents/DocumentList';
 import { DocumentViewer } from '@/components/documents/DocumentViewer';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { ChoiceChips } from '@/components/ui/Chips';
+import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/constants/theme';
@@ -15,7 +17,6 @@ interface DocumentsProps {
   application: ApplicationDetail;
   onRequest: () => void;
   onOpen?: (document: Document) => void;
-  selectedId?: string;
 }
 
 export function Documents({ application, onRequest, ...list }: DocumentsProps): ReactElement {
@@ -48,12 +49,35 @@ export function Documents({ application, onRequest, ...list }: DocumentsProps): 
 /** Nothing opens by itself, since the student is shown every opening. */
 export function DocumentPane(props: Pick<DocumentsProps, 'application' | 'onRequest'>): ReactElement {
   const t = useReviewText();
+  const language = useLanguage();
   const [shown, setShown] = useState<Document>();
+  const { documents } = props.application;
+
+  function nameOf(document: Document): string {
+    const ofType = documents.filter(({ docType }) => docType === document.docType);
+    const name = docTypeName(document.docType, language);
+    return ofType.length > 1 ? `${name} ${ofType.indexOf(document) + 1}` : name;
+  }
+
   return (
     <View style={styles.pane}>
-      <ScrollView style={shown ? styles.shortList : styles.list} contentContainerStyle={styles.listContent}>
-        <Documents {...props} onOpen={setShown} selectedId={shown?.id} />
-      </ScrollView>
+      {shown ? (
+        <View style={styles.switcher}>
+          <View style={styles.chips}>
+            <ChoiceChips
+              label={t('documents')}
+              options={documents.map((one) => ({ value: one.id, label: nameOf(one) }))}
+              value={shown.id}
+              onChange={(id) => setShown(documents.find((one) => one.id === id))}
+            />
+          </View>
+          <IconButton icon="close" label={t('closeDocument')} onPress={() => setShown(undefined)} />
+        </View>
+      ) : (
+        <ScrollView style={styles.list} contentContainerStyle={styles.listContent}>
+          <Documents {...props} onOpen={setShown} />
+        </ScrollView>
+      )}
       <View style={styles.viewer}>
         {shown ? (
           <DocumentViewer document={shown} />
@@ -70,7 +94,8 @@ export function DocumentPane(props: Pick<DocumentsProps, 'application' | 'onRequ
 const styles = StyleSheet.create({
   pane: { flex: 1, gap: space.md, paddingTop: space.sm, paddingRight: space.gutter, paddingBottom: space.md },
   list: { flexGrow: 0, maxHeight: '75%' },
-  shortList: { flexGrow: 0, maxHeight: '28%' },
+  switcher: { flexDirection: 'row', alignItems: 'flex-end' },
+  chips: { flex: 1 },
   listContent: { gap: space.md },
   viewer: {
     flex: 1,

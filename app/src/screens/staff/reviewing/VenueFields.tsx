@@ -32,7 +32,7 @@ export function VenueFields({ venue, problems, onChange }: VenueFieldsProps): Re
         />
       ) : null}
       <Field {...bind('place')} hint={t('placeHint')} />
-      <Field {...bind('address')} hint={t('addressHint')} optional />
+      <Field {...bind('address')} hint={t('addressHint')} optional multiline />
       <Field {...bind('meetingUrl')} optional keyboardType="url" autoCapitalize="none" autoCorrect={false} />
       <Field {...bind('bring')} optional multiline />
       <Field {...bind('notes')} optional multiline />
