@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const appId = 'app.scholarshiptracker';
 const white = '#FFFFFF';
@@ -57,4 +58,8 @@ const config: ExpoConfig = {
   extra: { apiUrl: process.env.API_URL, apiPort: process.env.API_PORT ?? '3000' },
 };
 
-export default config;
+// expo-notifications asks for remote push, and this app only shows notifications of its own.
+export default withEntitlementsPlist(config, (mod) => {
+  delete mod.modResults['aps-environment'];
+  return mod;
+});

@@ -4,6 +4,7 @@ import type { Role } from '@scholarship/domain';
 import { useEffect, type ReactElement } from 'react';
 import { Sidebar } from '@/components/shell/Sidebar';
 import { TabBar } from '@/components/shell/TabBar';
+import { TabScene } from '@/components/shell/TabScene';
 import { useWide } from '@/hooks/useWide';
 import type { Audience } from './entry';
 import { componentOf } from './lazyScreen';
@@ -18,6 +19,7 @@ function Tabs({ role }: { role: Role }): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="history"
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false, tabBarPosition: sidebar ? 'left' : 'bottom' }}
       tabBar={(props) => (sidebar ? <Sidebar {...props} /> : <TabBar {...props} />)}
     >

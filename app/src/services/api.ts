@@ -6,7 +6,7 @@ import { expireSession, useSession } from '@/stores/session';
 import { ApiError } from './apiError';
 import { apiUrl } from './apiUrl';
 import { observeServerTime } from './clock';
-import { setOnline } from './connection';
+import { noteAnswer, noteSilence } from './connection';
 import { pathOf } from './pathOf';
 
 export { ApiError, apiUrl, pathOf };
@@ -22,7 +22,7 @@ export function requestHeaders(): Record<string, string> {
 
 /** The error for a request that got no answer. It also marks the app as offline. */
 export function noConnection(): ApiError {
-  setOnline(false);
+  noteSilence();
   return new ApiError(0, { code: 'no_connection', message: useCommonText.t('noConnection') });
 }
 
@@ -42,7 +42,7 @@ export function readReply<Reply>(status: number, text: string, sentHeaders = req
   const serverDown = proxyFailures.includes(status) && (refusal?.code ?? 'unavailable') === 'unavailable';
   const captivePortal = succeeded && text !== '' && json === undefined;
   if (serverDown || captivePortal) throw noConnection();
-  setOnline(true);
+  noteAnswer();
   if (succeeded) return json as Reply;
 
   if (status === 401 && sentHeaders.Authorization === requestHeaders().Authorization) expireSession();

@@ -4,8 +4,10 @@ import { create } from 'zustand';
 import { apiUrl } from './apiUrl';
 import { backoffMs } from './backoff';
 
-const healthUrl = apiUrl + routes.health.path;
+const healthUrl = (): string => apiUrl + routes.health.path;
 const probeTimeoutMs = 5000;
+const holdStepMs = 500;
+const longestHoldMs = 3000;
 
 /** Online means that our server answers, which a network alone does not promise. */
 export const useConnection = create<{ online: boolean }>(() => ({ online: true }));
@@ -14,6 +16,22 @@ export const isOnline = (): boolean => useConnection.getState().online;
 
 export function setOnline(online: boolean): void {
   if (online !== isOnline()) useConnection.setState({ online });
+}
+
+const relapse = { count: 0, recoveredAt: 0, offlineUntil: 0 };
+
+/** Coming online reloads every screen. One route that always fails would make that a loop, so each relapse waits longer. */
+export function noteSilence(): void {
+  if (!isOnline()) return;
+  relapse.count = Date.now() - relapse.recoveredAt < longestHoldMs ? relapse.count + 1 : 0;
+  relapse.offlineUntil = Date.now() + Math.min(relapse.count * holdStepMs, longestHoldMs);
+  setOnline(false);
+}
+
+export function noteAnswer(): void {
+  if (isOnline() || Date.now() < relapse.offlineUntil) return;
+  relapse.recoveredAt = Date.now();
+  setOnline(true);
 }
 
 export const onReconnect = (listener: () => void): (() => void) =>
@@ -25,7 +43,7 @@ async function serverAnswers(): Promise<boolean> {
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), probeTimeoutMs);
   try {
-    return (await fetch(healthUrl, { signal: abort.signal })).ok;
+    return (await fetch(healthUrl(), { signal: abort.signal })).ok;
   } catch {
     return false;
   } finally {
@@ -39,8 +57,8 @@ export function watchConnection(): () => void {
   let stopped = false;
 
   const probe = async (attempt: number): Promise<void> => {
-    if (await serverAnswers()) setOnline(true);
-    else if (!stopped && !isOnline()) probeLater(attempt + 1);
+    if (await serverAnswers()) noteAnswer();
+    if (!stopped && !isOnline()) probeLater(attempt + 1);
   };
   const probeLater = (attempt: number): void => {
     clearTimeout(timer);
@@ -51,7 +69,7 @@ export function watchConnection(): () => void {
   if (!isOnline()) probeLater(0);
 
   // Left to its defaults, NetInfo polls a Google host from the first listener on.
-  NetInfo.configure({ reachabilityUrl: healthUrl, reachabilityShouldRun: () => false });
+  NetInfo.configure({ reachabilityUrl: healthUrl(), reachabilityShouldRun: () => false });
   const stopNetwork = NetInfo.addEventListener(({ isConnected }) => {
     if (isConnected === false) setOnline(false);
     else if (!isOnline()) void probe(0);

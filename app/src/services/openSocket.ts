@@ -1,5 +1,3 @@
-import { currentLanguage } from '@/i18n/language';
-
 type NativeWebSocket = new (
   url: string,
   protocols: undefined,
@@ -8,5 +6,5 @@ type NativeWebSocket = new (
 
 export const openSocket = (url: string, token: string): WebSocket =>
   new (WebSocket as unknown as NativeWebSocket)(url, undefined, {
-    headers: { Authorization: `Bearer ${token}`, 'Accept-Language': currentLanguage() },
+    headers: { Authorization: `Bearer ${token}` },
   });

@@ -1,6 +1,5 @@
 import { socketPath, type ClientFrame, type ServerFrame } from '@scholarship/domain';
 import { create } from 'zustand';
-import { currentLanguage } from '@/i18n/language';
 import { api, apiUrl } from './api';
 import { backoffMs } from './backoff';
 import { useConnection } from './connection';
@@ -59,7 +58,7 @@ function connect(token: string): () => void {
 
   function open(): void {
     release('connecting');
-    current = openSocket(`${apiUrl.replace(/^http/, 'ws')}${socketPath}?language=${currentLanguage()}`, token);
+    current = openSocket(`${apiUrl.replace(/^http/, 'ws')}${socketPath}`, token);
     after(answerMs, retry);
     current.onclose = retry;
     current.onopen = () => {

@@ -1,0 +1,102 @@
+import { FakePushChannel } from '@scholarship/testing/fakePushChannel';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { container } from '@/navigation/container';
+import { socket } from '@/services/socket';
+import { launchApp, withStandIn } from './support/app';
+import { phone } from './support/notifications';
+
+const standIn = withStandIn();
+const shown = jest.mocked(Notifications.scheduleNotificationAsync);
+beforeEach(() => shown.mockClear());
+
+async function applicant() {
+  const { staff } = await standIn.foundation();
+  const student = await standIn.student();
+  const { id } = await standIn.submitted(student, await standIn.period(staff));
+  await student.api.markNoticesRead({ body: {} });
+  const move = (from, to) => staff.api.changeStatus({ params: { id }, body: { from, to } });
+  return { student, id, move };
+}
+
+const socketOpens = () => waitFor(() => expect(socket.status()).toBe('open'));
+
+test('a status change is shown by the phone, and tapping it opens the application and marks it read', async () => {
+  const { student, id, move } = await applicant();
+  await launchApp({ as: student });
+  await socketOpens();
+  await waitFor(async () => expect((await student.api.getMe()).pushTokens).toHaveLength(1));
+  expect(jest.mocked(Notifications.setNotificationChannelAsync).mock.invocationCallOrder[0]).toBeLessThan(
+    jest.mocked(Notifications.requestPermissionsAsync).mock.invocationCallOrder[0],
+  );
+
+  await move('submitted', 'under_review');
+  await waitFor(() => expect(shown).toHaveBeenCalledTimes(1));
+  act(() => phone.tap(shown.mock.calls[0][0].content.data!));
+  expect(container.getCurrentRoute()).toMatchObject({ name: 'ApplicationDetail', params: { id } });
+  await waitFor(async () => expect((await student.api.listNotices()).unread).toBe(0));
+});
+
+test('a notice from while the app was closed is caught up once, however often it restarts', async () => {
+  const { student, move } = await applicant();
+  await launchApp({ as: student });
+  await socketOpens();
+  await screen.findByRole('button', { name: 'Notices' });
+  await screen.unmountAsync();
+
+  await move('submitted', 'under_review');
+  await launchApp();
+  await waitFor(() => expect(shown).toHaveBeenCalledTimes(1));
+
+  await launchApp();
+  await socketOpens();
+  await move('under_review', 'approved');
+  await screen.findByRole('button', { name: 'Notices, 2 unread' });
+  const { items } = await student.api.listNotices();
+  expect(shown.mock.calls.map(([{ identifier }]) => identifier)).toEqual([items[1].id, items[0].id]);
+});
+
+test('a dropped socket comes back and misses nothing', async () => {
+  const { student, move } = await applicant();
+  await launchApp({ as: student });
+  await socketOpens();
+  await standIn.dropSockets();
+  await move('submitted', 'under_review');
+  await screen.findByRole('button', { name: 'Notices, 1 unread' });
+  await socketOpens();
+  await waitFor(() => expect(shown).toHaveBeenCalledTimes(1));
+});
+
+test('with notifications denied, the dashboard and the inbox still get the news', async () => {
+  const { student, move } = await applicant();
+  phone.answer = 'denied';
+  await launchApp({ as: student });
+  await socketOpens();
+  await move('submitted', 'under_review');
+
+  await screen.findByText('Under review');
+  await screen.findByRole('button', { name: 'Notices, 1 unread' });
+  expect(shown).not.toHaveBeenCalled();
+  expect((await student.api.getMe()).pushTokens).toEqual([]);
+  fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+  await screen.findByText(/Notifications are turned off/);
+});
+
+test('a tap that starts the app opens its application', async () => {
+  const { student, id } = await applicant();
+  phone.tap({ applicationId: id });
+  await launchApp({ as: student });
+  await waitFor(() => expect(container.getCurrentRoute()).toMatchObject({ name: 'ApplicationDetail', params: { id } }));
+});
+
+test("the server's interview reminder is not shown, since the phone schedules its own", async () => {
+  const pushChannel = new FakePushChannel();
+  phone.permission = 'granted';
+  await launchApp({ as: await standIn.student(), pushChannel });
+  await socketOpens();
+  act(() => {
+    pushChannel.emit({ id: 'reminder', kind: 'interview_reminder' } as never);
+    pushChannel.emit({ id: 'moved', kind: 'interview_moved' } as never);
+  });
+  await waitFor(() => expect(shown.mock.calls.map(([{ identifier }]) => identifier)).toEqual(['moved']));
+});
