@@ -35,7 +35,8 @@ describe.each(names)('%s', (name) => {
     const { status } = await t.guest.try[name]({ params: unknown() });
     expect(status === 401).toBe(rule !== 'public');
     for (const role of rule === 'public' ? [] : roles) {
-      const answer = await (await t[role]()).try[name]({ params: unknown() });
+      const caller = await t[role]();
+      const answer = await caller.try[name]({ params: { id: caller.user.foundationId ?? randomUUID() } });
       expect({ role, refused: answer.body.code === 'forbidden' }).toEqual({ role, refused: !rule.includes(role) });
       expect(answer.status).toBeLessThan(500);
     }

@@ -2,6 +2,7 @@ import { describe, expect, test } from '@jest/globals';
 import { dayMs, minuteMs, sessionEndedCloseCode } from '@scholarship/domain';
 import { firstModeratorLink } from '../src/accounts/invites';
 import { password, useServer, type Person } from './support';
+import { openPeriod, readyDraft } from './support/applications';
 
 const t = useServer();
 const newPassword = 'bambaşka bir şifre';
@@ -91,6 +92,22 @@ describe('resetting a password', () => {
     expect([(await t.mails(email)).length, (await t.mails('ghost@example.com')).length]).toEqual([1, 0]);
     const wrong = code === '000000' ? '111111' : '000000';
     expect((await confirm('ghost@example.com', wrong)).body).toEqual((await confirm(email, wrong)).body);
+  });
+
+  test('an account that holds a national ID needs it too, and wrong ones use up the attempts', async () => {
+    const student = await t.student();
+    const { email } = student.user;
+    await readyDraft(t, student, await openPeriod(t, await t.staff()));
+    let code = await requestCode(email);
+    const attempt = async (nationalId?: string) =>
+      (await t.guest.try.confirmReset({ body: { email, code, password: newPassword, nationalId } })).body.code;
+    for (let n = 0; n < 5; n++) expect(await attempt()).toBe('national_id_needed');
+    for (let n = 0; n < 5; n++) expect(await attempt('19191919190')).toBe('national_id_wrong');
+    expect(await attempt('10000000146')).toBe('code_wrong');
+    t.clock.advance(minuteMs);
+    code = await requestCode(email);
+    await attempt('100 000 001 46');
+    expect((await signIn(email, newPassword)).status).toBe(200);
   });
 
   test('a code dies after ten minutes, or when the address changes', async () => {

@@ -4,7 +4,6 @@ export interface Answer {
   status: number;
   headers: Headers;
   /** Parsed when JSON, otherwise a Buffer. */
-  // eslint-disable-next-line @typescript-eslint/no-explicit-any
   body: any;
 }
 

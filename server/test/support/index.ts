@@ -38,24 +38,31 @@ export class TestServer {
   guest!: Client;
   private made = 0;
   private config!: Config;
-  private stops: (() => Promise<void>)[] = [];
+  private servers: RunningServer[] = [];
+  private removeData?: () => Promise<void>;
 
   async start(overrides?: Partial<Config>): Promise<this> {
     const { config, remove } = await freshConfig(overrides);
     this.config = config;
-    this.stops.push(remove);
+    this.removeData = remove;
     ({ url: this.url, ctx: this.ctx } = await this.launch());
     this.guest = createClient(this.url);
     return this;
   }
 
+  /** Leaves the data, for another process to open. */
+  async stopServers(): Promise<void> {
+    await Promise.all(this.servers.map((server) => server.stop()));
+  }
+
   async stop(): Promise<void> {
-    for (const stop of this.stops.splice(0).reverse()) await stop();
+    await this.stopServers();
+    await this.removeData?.();
   }
 
   private async launch(): Promise<RunningServer> {
     const server = await startServer(this.config, { now: this.clock.now });
-    this.stops.push(server.stop);
+    this.servers.push(server);
     return server;
   }
 
