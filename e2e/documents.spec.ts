@@ -43,6 +43,8 @@ test('Acceptance 5: a photo from the camera, rotated and cropped, is attached wi
   await button(slot, 'Camera').click();
   await button(page, 'Take photo').click();
   await button(page, 'Retake').click();
+  await expect(button(page, 'Take photo')).toBeEnabled();
+  await page.getByRole('switch', { name: 'Torch' }).check();
   await button(page, 'Take photo').click();
   await button(page, 'Rotate').click();
   await expect(button(page, 'Rotate')).toBeEnabled();
@@ -61,6 +63,7 @@ test('Acceptance 5: a photo from the camera, rotated and cropped, is attached wi
   expect(photo).toMatchObject({ docType: 'transcript', mimeType: 'image/jpeg' });
   expect(photo.sizeBytes).toBeLessThanOrEqual(limits.fileBytes);
   const { width, height } = await stored(photo);
+  expect(width).toBeGreaterThan(1000);
   expect(width / height).toBeCloseTo(2, 1);
 });
 

@@ -46,7 +46,7 @@ export const useDocumentText = defineText('documents', {
     cameraDenied: 'Camera access is turned off. Allow it in Settings, or choose a file instead.',
     cameraDeniedBrowser:
       'Camera access is turned off. Allow it in your browser’s site settings, or choose a file instead.',
-    cameraFailed: 'The camera could not be started. Close other apps that use it, or choose a file instead.',
+    cameraFailed: 'No camera is available. Close other apps that may be using it, or choose a file instead.',
     photoFailed: 'The photo could not be saved. Try again.',
     openSettings: 'Open Settings',
     torch: 'Torch',
@@ -102,7 +102,7 @@ export const useDocumentText = defineText('documents', {
     cameraAsking: 'Kamera yalnızca belgelerinizin fotoğrafını çekmek için kullanılır.',
     cameraDenied: 'Kamera izni kapalı. Ayarlar’dan izin verin ya da bir dosya seçin.',
     cameraDeniedBrowser: 'Kamera izni kapalı. Tarayıcınızın site ayarlarından izin verin ya da bir dosya seçin.',
-    cameraFailed: 'Kamera başlatılamadı. Kamerayı kullanan diğer uygulamaları kapatın ya da bir dosya seçin.',
+    cameraFailed: 'Kameraya ulaşılamıyor. Kamerayı kullanan diğer uygulamaları kapatın ya da bir dosya seçin.',
     photoFailed: 'Fotoğraf kaydedilemedi. Yeniden deneyin.',
     openSettings: 'Ayarlar’ı aç',
     torch: 'Fener',

@@ -24,9 +24,9 @@ function Openings({ times }: { times: string[] }): ReactElement {
   const shown = [...times].reverse().slice(0, expanded ? undefined : 1);
   return (
     <View>
-      {times.length === 0 && <Text variant="detail">{t('notOpened')}</Text>}
+      {times.length === 0 && <Text variant="caption">{t('notOpened')}</Text>}
       {shown.map((time, index) => (
-        <Text key={index} variant="detail" color="tealText">
+        <Text key={index} variant="caption" color="tealText">
           {t('opened', { time: formatInstant(time, language) })}
         </Text>
       ))}

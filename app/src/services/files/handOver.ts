@@ -12,10 +12,10 @@ export function clearDownloads(): void {
   if (downloads().exists) downloads().delete();
 }
 
-function download({ url, fileName, headers }: RemoteFile): Promise<File> {
+function download({ url, fileName }: RemoteFile): Promise<File> {
   clearDownloads();
   downloads().create();
-  return File.downloadFileAsync(url, new File(downloads(), fileName.replace(/[^\p{L}\p{N} ().-]/gu, '_')), { headers });
+  return File.downloadFileAsync(url, new File(downloads(), fileName.replace(/[^\p{L}\p{N} ().-]/gu, '_')));
 }
 
 export async function saveRemoteFile(file: RemoteFile): Promise<void> {

@@ -4,8 +4,8 @@ export function clearDownloads(): void {
   // What a browser has downloaded belongs to its user.
 }
 
-export async function saveRemoteFile({ url, fileName, headers }: RemoteFile): Promise<void> {
-  const reply = await fetch(url, { headers });
+export async function saveRemoteFile({ url, fileName }: RemoteFile): Promise<void> {
+  const reply = await fetch(url);
   if (!reply.ok) throw new Error(`The download was answered with ${reply.status}`);
   const link = document.createElement('a');
   link.href = URL.createObjectURL(await reply.blob());

@@ -31,5 +31,4 @@ export interface RemoteFile {
   url: string;
   fileName: string;
   mimeType: string;
-  headers?: Record<string, string>;
 }

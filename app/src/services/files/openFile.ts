@@ -1,6 +1,5 @@
 import { useDocumentText } from '@/i18n/documents';
 import { onSignOut } from '@/stores/session';
-import { apiUrl, requestHeaders } from '../api';
 import { clearDownloads, saveRemoteFile, viewRemoteFile } from './handOver';
 import type { RemoteFile } from './localFile';
 
@@ -15,7 +14,3 @@ export const viewFile = (file: RemoteFile): Promise<void> => viewRemoteFile(file
 
 /** Hands over a signed link's file: a download in a browser, the share sheet on a phone. */
 export const openFile = (file: RemoteFile): Promise<void> => saveRemoteFile(file).catch(failed);
-
-/** The same for a route that needs the session. */
-export const downloadFile = ({ path, ...file }: Omit<RemoteFile, 'url'> & { path: string }): Promise<void> =>
-  openFile({ ...file, url: apiUrl + path, headers: requestHeaders() });

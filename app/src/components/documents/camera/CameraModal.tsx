@@ -48,7 +48,7 @@ export function CameraModal({ visible, title, onPhoto, onChooseFile, onClose }: 
     <Modal visible={visible} animationType="fade" aria-label={title} onRequestClose={onClose} onDismiss={dismissed}>
       <StatusBar style="light" />
       <FullScreen title={title} dark onClose={onClose}>
-        <LazyCapture onPhoto={photoTaken} onChooseFile={chooseFile} />
+        {visible && <LazyCapture onPhoto={photoTaken} onChooseFile={chooseFile} />}
       </FullScreen>
     </Modal>
   );

@@ -1,4 +1,4 @@
-import { Camera } from 'expo-camera';
+import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppState, Linking, Platform } from 'react-native';
 import { useDocumentText } from '@/i18n/documents';
@@ -30,6 +30,11 @@ export function Capture({ onPhoto, onChooseFile }: CaptureProps): ReactElement {
   const allowed = useCameraAllowed();
   const [broken, setBroken] = useState(false);
   const [photo, setPhoto] = useState<Photo>();
+
+  useEffect(() => {
+    // A browser answers "denied" also when there is no camera, or the page is not on HTTPS.
+    if (Platform.OS === 'web') void CameraView.isAvailableAsync().then((available) => available || setBroken(true));
+  }, []);
 
   if (photo) return <PhotoEditor taken={photo} onRetake={() => setPhoto(undefined)} onDone={onPhoto} />;
   if (broken) return <CameraTrouble message={t('cameraFailed')} onChooseFile={onChooseFile} />;

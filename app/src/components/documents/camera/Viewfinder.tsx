@@ -9,6 +9,7 @@ import { useDocumentText } from '@/i18n/documents';
 import { discardFile } from '@/services/files/disk';
 import { rotatePhoto } from '@/services/files/images';
 import type { Photo } from '@/services/files/localFile';
+import { tuneCamera } from './tuneCamera';
 
 interface Props {
   onTaken: (photo: Photo) => void;
@@ -18,6 +19,7 @@ interface Props {
 export function Viewfinder({ onTaken, onBroken }: Props): ReactElement {
   const t = useDocumentText();
   const camera = useRef<CameraView>(null);
+  const preview = useRef<View>(null);
   const [ready, setReady] = useState(false);
   const [torch, setTorch] = useState(false);
   const shoot = useAction(async () => {
@@ -27,17 +29,22 @@ export function Viewfinder({ onTaken, onBroken }: Props): ReactElement {
     discardFile(uri);
     onTaken(upright);
   });
+  async function started(): Promise<void> {
+    if (preview.current) await tuneCamera(preview.current).catch(console.warn);
+    setReady(true);
+  }
+
   const disabled = !ready || shoot.busy;
 
   return (
     <>
-      <View style={styles.preview}>
+      <View ref={preview} style={styles.preview}>
         <CameraView
           ref={camera}
           style={styles.preview}
           facing="back"
           enableTorch={torch}
-          onCameraReady={() => setReady(true)}
+          onCameraReady={started}
           onMountError={onBroken}
         />
         <View style={styles.frame} />
