@@ -1,5 +1,5 @@
 import { useEffect, useId, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, space } from '@/constants/theme';
 import { useCommonText } from '@/i18n/common';
@@ -8,7 +8,7 @@ import { useOverlays } from './overlays';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-/** Draws `confirm()` and `toast()`. iOS presents a modal only from inside the one on top, so each Dialog has a host too. */
+/** Draws `confirm()` and `toast()`. A modal covers everything outside it, so each Dialog has a host too. */
 export function OverlayHost(): ReactElement | null {
   const t = useCommonText();
   const id = useId();
@@ -41,6 +41,8 @@ export function OverlayHost(): ReactElement | null {
       )}
       {question && (
         <Sheet
+          // iOS can strand a modal that opens or closes while another does, as one often does right after an answer.
+          inPlace={Platform.OS === 'ios'}
           testID="confirm"
           title={question.title}
           onClose={() => question.answer(false)}

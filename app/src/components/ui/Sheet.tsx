@@ -24,6 +24,12 @@ export interface SheetProps {
   testID?: string;
 }
 
+interface Layering {
+  above?: ReactNode;
+  /** Covers its parent instead of opening a modal. */
+  inPlace?: boolean;
+}
+
 /** The frame that dialogs and confirmations share: it rises from a phone's lower edge and floats on larger screens. */
 export function Sheet({
   title,
@@ -34,10 +40,47 @@ export function Sheet({
   scrollRef,
   testID,
   above,
-}: SheetProps & { above?: ReactNode }): ReactElement {
+  inPlace,
+}: SheetProps & Layering): ReactElement {
   const t = useCommonText();
   const insets = useSafeAreaInsets();
   const floating = useWindowDimensions().width >= 600;
+  const sheet = (
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <View style={[styles.stage, { paddingTop: insets.top + space.xxl }, floating && styles.centred]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          testID={testID}
+          style={[styles.sheet, floating ? [styles.floating, wide && styles.wide] : { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.head}>
+            <Text variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" color="secondary" label={t('close')} onPress={onClose} />
+          </View>
+          {children ? (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroller}
+              contentContainerStyle={styles.body}
+            >
+              {children}
+            </ScrollView>
+          ) : null}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+
+  if (inPlace)
+    return (
+      <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+        {sheet}
+      </View>
+    );
   return (
     <Modal
       transparent
@@ -47,33 +90,7 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.stage, { paddingTop: insets.top + space.xxl }, floating && styles.centred]}>
-          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <View
-            testID={testID}
-            style={[styles.sheet, floating ? [styles.floating, wide && styles.wide] : { paddingBottom: insets.bottom }]}
-          >
-            <View style={styles.head}>
-              <Text variant="heading" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" color="secondary" label={t('close')} onPress={onClose} />
-            </View>
-            {children ? (
-              <ScrollView
-                ref={scrollRef}
-                keyboardShouldPersistTaps="handled"
-                style={styles.scroller}
-                contentContainerStyle={styles.body}
-              >
-                {children}
-              </ScrollView>
-            ) : null}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
-          </View>
-        </View>
-      </KeyboardAvoidingView>
+      {sheet}
       {above}
     </Modal>
   );

@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export interface Question {
@@ -19,6 +19,7 @@ interface Overlays {
 export const useOverlays = create<Overlays>(() => ({ question: null, toast: null, hosts: [] }));
 
 export function confirm(question: Question): Promise<boolean> {
+  Keyboard.dismiss();
   useOverlays.getState().question?.answer(false);
   return new Promise((resolve) => {
     const answer = (agreed: boolean): void => {

@@ -3,6 +3,7 @@ import {
   formatAmount,
   formatDay,
   isClosingSoon,
+  neededDocTypes,
   periodState,
   statusLabels,
   submittedStatuses,
@@ -72,7 +73,7 @@ export function PeriodSummary({ period, now, onEdit, onExtend, onCopy, onOpen }:
         <Text variant="heading">{period.title}</Text>
         <Text variant="detail">{`${formatDay(period.opensAt, language)} – ${formatDay(period.closesAt, language)}`}</Text>
         <Text variant="detail">
-          {`${t('terms', { amount: formatAmount(period.monthlyAmount, language), count: period.paymentMonths })} · ${t('documentCount', { count: period.requiredDocTypes.length })}`}
+          {`${t('terms', { amount: formatAmount(period.monthlyAmount, language), count: period.paymentMonths })} · ${t('documentCount', { count: neededDocTypes(period).length })}`}
         </Text>
       </View>
 
@@ -112,8 +113,9 @@ const styles = StyleSheet.create({
   count: {
     flexGrow: 1,
     flexBasis: '30%',
-    minWidth: 92,
-    padding: space.sm,
+    minWidth: 76,
+    paddingVertical: space.sm,
+    paddingHorizontal: 6,
     borderRadius: radius.control,
     backgroundColor: colors.pressed,
   },

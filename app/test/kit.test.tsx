@@ -1,0 +1,137 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, renderHook, screen, within } from '@testing-library/react-native';
+import fc from 'fast-check';
+import { useState, type ComponentType } from 'react';
+import { Platform } from 'react-native';
+import { DateField } from '@/components/ui/DateField';
+import { Dialog } from '@/components/ui/Dialog';
+import { OverlayHost } from '@/components/ui/OverlayHost';
+import { confirm } from '@/components/ui/overlays';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useEdits } from '@/hooks/useEdits';
+import { defineText } from '@/i18n/defineText';
+import { setLanguage } from '@/i18n/language';
+import { blankForm, formOf, readPeriod } from '@/screens/staff/Periods/periodForm';
+
+beforeEach(() => setLanguage('en'));
+
+function Birthday({ start = '' }) {
+  const [day, setDay] = useState(start);
+  return (
+    <>
+      <DateField label="Birth date" value={day} onChange={setDay} />
+      <Text testID="stored">{day}</Text>
+    </>
+  );
+}
+
+test('a date stays as typed until the field is left', () => {
+  render(<Birthday />);
+  const input = screen.getByLabelText('Birth date');
+  fireEvent.changeText(input, '5/1/200');
+  expect(screen.getByTestId('stored')).toHaveTextContent('5/1/200');
+  fireEvent.changeText(input, '5/1/2003');
+  expect(screen.getByTestId('stored')).toHaveTextContent('2003-01-05');
+  expect(input).toHaveDisplayValue('5/1/2003');
+  fireEvent(input, 'blur');
+  expect(input).toHaveDisplayValue('05.01.2003');
+});
+
+test('the platform’s picker opens at noon of the stored day and returns the day picked', () => {
+  render(<Birthday start="2003-01-05" />);
+  fireEvent.press(screen.getByLabelText('Open the calendar'));
+  const picker =
+    Platform.OS === 'android'
+      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0]
+      : screen.UNSAFE_getByType('DateTimePicker' as unknown as ComponentType).props;
+  expect(picker.value).toEqual(new Date(2003, 0, 5, 12));
+
+  act(() => picker.onValueChange({}, new Date(1999, 11, 31, 12)));
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByLabelText('Done'));
+  expect(screen.getByTestId('stored')).toHaveTextContent('1999-12-31');
+});
+
+test('a question is asked from inside the open dialog, where iOS can present it', async () => {
+  const app = (visible: boolean) => (
+    <>
+      <Dialog visible={visible} title="Editor" onClose={jest.fn()} />
+      <OverlayHost />
+    </>
+  );
+  render(app(false));
+  screen.rerender(app(true));
+  let answer;
+  act(() => void (answer = confirm({ title: 'Sure?', confirmLabel: 'Yes' })));
+  expect(screen.getAllByText('Sure?')).toHaveLength(1);
+  fireEvent.press(within(screen.UNSAFE_getAllByType(Sheet)[0]).getByLabelText('Yes'));
+  await expect(answer).resolves.toBe(true);
+});
+
+test('texts count without Intl.PluralRules, as on Hermes, and leave what users wrote alone', () => {
+  const { PluralRules } = Intl;
+  Object.assign(Intl, { PluralRules: undefined });
+  const { t } = defineText('sample', {
+    en: { days_one: 'One day', days_other: '{{count}} days', hello: 'Hello {{name}}' },
+    tr: { days_one: 'Bir gün', days_other: '{{count}} gün', hello: 'Merhaba {{name}}' },
+  });
+  expect([0, 1, 2].map((count) => t('days', { count }))).toEqual(['0 days', 'One day', '2 days']);
+  setLanguage('tr');
+  expect(t('days', { count: 5 })).toBe('5 gün');
+  for (const name of ['<b>&', '{{name}}', '$t(hello)', '$& $1']) expect(t('hello', { name })).toBe(`Merhaba ${name}`);
+  Object.assign(Intl, { PluralRules });
+});
+
+test('capitals follow the language', () => {
+  render(<Text variant="overline">iletişim</Text>);
+  expect(screen.getByText('ILETIŞIM')).toBeVisible();
+  act(() => setLanguage('tr'));
+  expect(screen.getByText('İLETİŞİM')).toBeVisible();
+});
+
+test('what is typed during a save outlives it, and untouched fields follow the server', () => {
+  const { result, rerender } = renderHook((saved: { name: string; about: string }) => useEdits(saved), {
+    initialProps: { name: 'A', about: '' },
+  });
+  act(() => result.current.set('name')('AB'));
+  const sent = result.current.values;
+  act(() => result.current.set('name')('ABC'));
+  rerender({ name: 'AB', about: 'From a colleague' });
+  act(() => result.current.forget(sent));
+  expect(result.current.values).toEqual({ name: 'ABC', about: 'From a colleague' });
+  expect(result.current.changed).toEqual({ name: 'ABC' });
+});
+
+test('a period passes through its editor unchanged in either language', () => {
+  const amount = fc.integer({ min: 0, max: 1_000_000_000 }).map((kurus) => kurus / 100);
+  const gpa = fc.integer({ min: 0, max: 400 }).map((points) => points / 100);
+  fc.assert(
+    fc.property(
+      amount,
+      fc.option(amount),
+      fc.option(gpa),
+      fc.constantFrom('tr', 'en'),
+      (monthlyAmount, maxHouseholdIncome, minGpa, language) => {
+        const terms = {
+          title: 'Burs',
+          type: 'new' as const,
+          opensAt: '2030-09-01',
+          closesAt: '2030-09-30',
+          requiredDocTypes: ['transcript'],
+          monthlyAmount,
+          firstPaymentMonth: '2031-01',
+          paymentMonths: 6,
+          hints: { minGpa, maxHouseholdIncome, classYears: ['2'] },
+        };
+        expect(readPeriod(formOf({ id: 'p', foundationId: 'f', ...terms }, language))).toEqual(terms);
+      },
+    ),
+    { seed: 1 },
+  );
+});
+
+test('a new period’s first payment month follows its deadline', () => {
+  const form = { ...blankForm('2030-01-10'), title: 'Burs', monthlyAmount: '4500' };
+  expect(readPeriod({ ...form, closesAt: '2030-05-31' }).firstPaymentMonth).toBe('2029-10');
+  expect(readPeriod({ ...form, closesAt: '2030-06-01' }).firstPaymentMonth).toBe('2030-10');
+});
