@@ -105,7 +105,9 @@ test('a new student applies, the foundation’s staff read it, and other staff c
   const other = (await demo.foundation()).staff;
   const outsider = await openPage();
   await signIn(outsider, other);
+  const refusal = outsider.waitForResponse(`${demo.url}/applications/${row.id}`);
   await outsider.goto(review.url());
+  expect((await refusal).status()).toBe(403);
   await expect(shown(outsider, 'This could not be loaded')).toBeVisible();
   await expect(outsider.getByText('10000000146')).toHaveCount(0);
   const { documents } = await staff.api.getApplication({ params: { id: row.id } });

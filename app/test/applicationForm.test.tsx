@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 import * as fieldModule from '@/components/ui/Field';
 import * as screenModule from '@/components/ui/Screen';
 import { searchUniversities } from '@/screens/student/ApplicationForm/searchUniversities';
@@ -174,6 +174,17 @@ test('only preparatory and first-year students may have no GPA yet', async () =>
   fireEvent.press(screen.getByRole('radio', { name: 'Year 2' }));
   expect(screen.getByRole('tab', { name: 'Step 2: Education, not complete' })).toBeOnTheScreen();
   expect(screen.getByLabelText('GPA')).toBeOnTheScreen();
+});
+
+test('the stepper makes room while the keyboard is open, and Next stays', async () => {
+  await openDraft();
+  const keyboard = (event) =>
+    act(() => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 400, height: 300 } }));
+  keyboard('keyboardDidShow');
+  expect(screen.queryByRole('tab', { name: /^Step 1:/ })).toBeNull();
+  expect(await button('Next')).toBeOnTheScreen();
+  keyboard('keyboardDidHide');
+  expect(screen.getByRole('tab', { name: /^Step 1:/ })).toBeOnTheScreen();
 });
 
 test.each([

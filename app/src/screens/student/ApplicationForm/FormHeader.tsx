@@ -46,10 +46,12 @@ interface FormHeaderProps {
   period: Period;
   attachedDocTypes: string[];
   step: number;
+  /** Leaves the stepper out, to make room above the keyboard. */
+  compact: boolean;
   onSelect: (step: number) => void;
 }
 
-export function FormHeader({ period, attachedDocTypes, step, onSelect }: FormHeaderProps): ReactElement {
+export function FormHeader({ period, attachedDocTypes, step, compact, onSelect }: FormHeaderProps): ReactElement {
   const t = useFormText();
   const incomplete = useDraftValues(
     period.id,
@@ -59,7 +61,7 @@ export function FormHeader({ period, attachedDocTypes, step, onSelect }: FormHea
   );
   return (
     <View style={styles.header}>
-      <Stepper current={step} incomplete={incomplete} onSelect={onSelect} />
+      {!compact && <Stepper current={step} incomplete={incomplete} onSelect={onSelect} />}
       <View style={styles.line}>
         <Text variant="caption" color="secondary">
           {t('stepOf', { step, steps: formSteps.length })}

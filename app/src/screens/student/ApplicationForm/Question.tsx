@@ -16,8 +16,8 @@ import { useFormText } from '@/i18n/form';
 import { useLanguage } from '@/i18n/language';
 import { serverNow } from '@/services/clock';
 import { useDraftValues } from '@/stores/drafts';
-import { useAnswer, useAnswerError, useFormScope } from './context';
-import type { TextKey } from './inputs';
+import { useAnswer, useAnswerError, useFormScope, useTargetFocus } from './context';
+import { inputs, returnKey, type TextKey } from './inputs';
 import { TextQuestion } from './TextQuestion';
 import { UniversityQuestion } from './UniversityQuestion';
 
@@ -59,18 +59,25 @@ function OtherAid(): ReactElement {
   );
 }
 
-function BirthDate(): ReactElement {
+function BirthDate({ onNext }: { onNext?: () => void }): ReactElement {
   const field = 'answers.birthDate';
   const language = useLanguage();
   const [value = '', setValue] = useAnswer(field);
   const [left, setLeft] = useState(value !== '');
   const error = useAnswerError(field, left);
+  const input = useTargetFocus(field);
   const today = istanbulDay(serverNow());
   return (
     <DateField
+      ref={input}
+      autoComplete={inputs[field]?.autoComplete}
+      {...returnKey(onNext)}
       label={fieldLabels[field][language]}
       value={value}
-      onChange={(typed) => setValue(typed)}
+      onChange={(typed) => {
+        setValue(typed);
+        setLeft(false);
+      }}
       onBlur={() => setLeft(true)}
       error={error}
       max={today}
@@ -96,7 +103,7 @@ function Gpa(): ReactElement {
 export function Question({ field, onNext }: { field: FieldKey; onNext?: () => void }): ReactElement {
   switch (field) {
     case 'answers.birthDate':
-      return <BirthDate />;
+      return <BirthDate onNext={onNext} />;
     case 'answers.university':
       return <UniversityQuestion onNext={onNext} />;
     case 'answers.gpa':

@@ -26,14 +26,7 @@ export function Receipt({ application, foundationName, onView, onDone }: Receipt
   const at = application.submittedAt ?? application.updatedAt;
   const time = formatInstant(at, language);
   return (
-    <Screen
-      footer={
-        <>
-          <Button label={t('toDashboard')} onPress={onDone} />
-          <Button variant="text" label={t('viewApplication')} onPress={onView} />
-        </>
-      }
-    >
+    <Screen footer={<Button label={t('toDashboard')} onPress={onDone} />}>
       <View role="alert" style={styles.head}>
         <Icon name="checkmark-circle" size={72} color="teal" />
         <Text variant="title" center>
@@ -46,6 +39,7 @@ export function Receipt({ application, foundationName, onView, onDone }: Receipt
       <Card>
         <Fact label={t('reference')} value={application.reference ?? ''} />
         <Fact label={t('submittedAt')} value={isOutsideIstanbul(at) ? t('istanbulTime', { time }) : time} />
+        <Button variant="secondary" label={t('viewApplication')} onPress={onView} />
       </Card>
       {application.status === 'submitted' && (
         <Section title={t('whatNext')}>

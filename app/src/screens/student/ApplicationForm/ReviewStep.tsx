@@ -9,6 +9,7 @@ import {
   type Period,
 } from '@scholarship/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -80,15 +81,17 @@ export function ReviewStep({ period, attachments, legal, onBack, onChange, onPro
       <Consents legal={legal} />
       {problems.length > 0 && (
         <Section title={t('beforeSubmit')}>
-          {problems.map((problem) => (
-            <Row
-              key={problem.field}
-              left={<Icon name="alert-circle-outline" color="danger" />}
-              title={problemLabel(problem, language)}
-              detail={problem.text[language]}
-              onPress={() => onProblem(problem)}
-            />
-          ))}
+          <View>
+            {problems.map((problem) => (
+              <Row
+                key={problem.field}
+                left={<Icon name="alert-circle-outline" color="danger" />}
+                title={problemLabel(problem, language)}
+                detail={problem.text[language]}
+                onPress={() => onProblem(problem)}
+              />
+            ))}
+          </View>
         </Section>
       )}
       {!online && <Banner tone="warning" icon="cloud-offline-outline" message={common('noConnection')} />}

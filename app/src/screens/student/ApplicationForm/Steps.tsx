@@ -11,6 +11,7 @@ import { ReviewStep } from './ReviewStep';
 import type { Attachments } from './Slots';
 import { StepBody } from './StepBody';
 import { StepFooter } from './StepFooter';
+import { useKeyboardShown } from './useKeyboardShown';
 
 interface StepsProps {
   foundationName: string;
@@ -27,6 +28,7 @@ export function Steps({ foundationName, period, attachments, legal, action }: St
   const [flaggedSteps, setFlaggedSteps] = useState<number[]>([]);
   const [target, setTarget] = useState<FormScope['target']>();
   const [returning, setReturning] = useState(false);
+  const typing = useKeyboardShown();
   const scroll = useRef<ScrollView>(null);
   const body = useRef<View>(null);
 
@@ -61,10 +63,10 @@ export function Steps({ foundationName, period, attachments, legal, action }: St
       <Screen
         back
         title={step.title[language]}
-        subtitle={foundationName}
+        subtitle={typing ? undefined : foundationName}
         action={action}
         scrollRef={scroll}
-        header={<FormHeader {...progress} onSelect={go} />}
+        header={<FormHeader {...progress} compact={typing} onSelect={go} />}
         footer={
           number === reviewStep ? undefined : (
             <StepFooter {...progress} flagged={flagged} returning={returning} onGo={go} onProblem={showProblem} />

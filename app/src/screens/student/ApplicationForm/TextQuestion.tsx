@@ -1,11 +1,10 @@
 import { fieldLabels, limits } from '@scholarship/domain';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { Field } from '@/components/ui/Field';
 import { useFormText } from '@/i18n/form';
 import { useLanguage } from '@/i18n/language';
-import { useAnswer, useAnswerError, useFormScope } from './context';
-import { inputs, type TextKey } from './inputs';
+import { useAnswer, useAnswerError, useTargetFocus } from './context';
+import { inputs, returnKey, type TextKey } from './inputs';
 
 export interface TextQuestionProps {
   field: TextKey;
@@ -17,16 +16,11 @@ export interface TextQuestionProps {
 export function TextQuestion({ field, onNext, onType }: TextQuestionProps): ReactElement {
   const t = useFormText();
   const language = useLanguage();
-  const { target } = useFormScope();
-  const input = useRef<TextInput>(null);
+  const input = useTargetFocus(field);
   const [value = '', setValue] = useAnswer(field);
   const [left, setLeft] = useState(value !== '');
   const error = useAnswerError(field, left);
   const { hint, ...props } = inputs[field] ?? {};
-
-  useEffect(() => {
-    if (target?.field === field) input.current?.focus();
-  }, [target, field]);
 
   return (
     <Field
@@ -42,11 +36,7 @@ export function TextQuestion({ field, onNext, onType }: TextQuestionProps): Reac
         onType?.();
       }}
       onBlur={() => setLeft(true)}
-      {...(!props.multiline && {
-        enterKeyHint: onNext ? 'next' : 'done',
-        submitBehavior: onNext ? 'submit' : 'blurAndSubmit',
-        onSubmitEditing: onNext,
-      })}
+      {...(!props.multiline && returnKey(onNext))}
       {...props}
     />
   );

@@ -1,6 +1,6 @@
 import { checkField, type FieldKey, type FormValues } from '@scholarship/domain';
-import { createContext, useContext } from 'react';
-import type { View } from 'react-native';
+import { createContext, useContext, useEffect, useRef, type RefObject } from 'react';
+import type { TextInput, View } from 'react-native';
 import { useLanguage } from '@/i18n/language';
 import { serverNow } from '@/services/clock';
 import { drafts, useDraftValues } from '@/stores/drafts';
@@ -21,6 +21,16 @@ export function useFormScope(): FormScope {
   const scope = useContext(FormContext);
   if (!scope) throw new Error('A question must be inside the application form.');
   return scope;
+}
+
+/** A ref for the question's input, which takes the focus when the question becomes the target. */
+export function useTargetFocus(key: FieldKey): RefObject<TextInput | null> {
+  const { target } = useFormScope();
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (target?.field === key) input.current?.focus();
+  }, [target, key]);
+  return input;
 }
 
 export function useAnswer<Key extends FieldKey>(key: Key): [FormValues[Key], (value: FormValues[Key]) => void] {

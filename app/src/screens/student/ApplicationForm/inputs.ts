@@ -19,6 +19,7 @@ const phone: Input = { inputMode: 'tel', placeholder: '05XX XXX XX XX' };
 export const inputs: Partial<Record<FieldKey, Input>> = {
   'answers.fullName': { ...words, autoComplete: 'name', hint: 'hintName' },
   'answers.nationalId': { ...digits, hint: 'hintNationalId' },
+  'answers.birthDate': { autoComplete: 'birthdate-full' },
   'answers.phone': { ...phone, autoComplete: 'tel' },
   'answers.university': { ...words, hint: 'hintUniversity' },
   'answers.faculty': words,
@@ -33,3 +34,8 @@ export const inputs: Partial<Record<FieldKey, Input>> = {
   'contactPerson.relation': { autoComplete: 'off', hint: 'hintRelation' },
   'contactPerson.phone': { ...phone, autoComplete: 'off' },
 };
+
+export const returnKey = (
+  onNext: (() => void) | undefined,
+): Pick<TextInputProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'> =>
+  onNext ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext } : { enterKeyHint: 'done' };
