@@ -140,6 +140,17 @@ test('a notice arrives at once, counts as unread and opens its application', asy
   await expect.poll(async () => (await student.api.listNotices()).unread).toBe(0);
 });
 
+test('the keyboard never lands in a tab that is not shown', async ({ page }) => {
+  await signIn(page, 'scholar@example.com');
+  await expect(page.getByRole('button', { name: /^Notices/ })).toBeVisible();
+  await tab(page, 'Profile').click();
+  await expect(page.getByRole('button', { name: /Sign out/ })).toBeVisible();
+  for (let step = 0; step < 8; step++) {
+    await page.keyboard.press('Tab');
+    expect(await page.locator('[aria-hidden=true] :focus').count()).toBe(0);
+  }
+});
+
 test('the app contacts no host but its own server', async ({ page, demo, baseURL }) => {
   const urls: string[] = [];
   page.on('request', (request) => urls.push(request.url()));

@@ -16,14 +16,13 @@ export interface Form<Name extends string> {
   dirty: boolean;
   /** A failure that no field shows. */
   message: string | undefined;
-  clear: () => void;
 }
 
 /** Text fields for a route's body, checked by the route's own schema before they are sent. */
 export function useForm<Name extends string>(
   route: RouteName,
   initial: Record<Name, string>,
-  send: (values: Record<Name, string>) => Promise<unknown>,
+  send: (values: Record<Name, string>, clear: () => void) => Promise<unknown>,
 ): Form<Name> {
   const [values, setValues] = useState(initial);
   const [sent, setSent] = useState(initial);
@@ -32,7 +31,7 @@ export function useForm<Name extends string>(
     setSent(values);
     const checked = (routes[route].schemas as RouteSchemas).body?.safeParse(values);
     if (checked?.error) throw invalidInput(faultsOf(checked.error));
-    await send(values);
+    await send(values, () => setValues(initial));
   });
   const submit = (): void => void run();
 
@@ -47,6 +46,5 @@ export function useForm<Name extends string>(
     busy,
     dirty: (Object.keys(values) as Name[]).some((name) => values[name] !== initial[name]),
     message: error?.problems.some(({ field }) => field in values) ? undefined : error?.message,
-    clear: () => setValues(initial),
   };
 }

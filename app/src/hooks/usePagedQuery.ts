@@ -64,6 +64,6 @@ export function usePagedQuery<Name extends PagedRoute>(
   };
 
   return { ...query, items: data?.items ?? none, hasMore: !!data?.nextCursor, loadingMore, loadMore } as PagedQuery<
-    RouteReply<Name>
+    PageOf<Name>
   >;
 }

@@ -43,9 +43,9 @@ export default function AddFoundation(): ReactElement {
   const common = useCommonText();
   const foundations = usePagedQuery('listFoundations');
   const [inviting, setInviting] = useState<Foundation>();
-  const form = useForm('createFoundation', { name: '', staffEmail: '' }, async (body): Promise<void> => {
+  const form = useForm('createFoundation', { name: '', staffEmail: '' }, async (body, clear) => {
     const { name } = await api.createFoundation({ body });
-    form.clear();
+    clear();
     invalidate('listFoundations');
     toast(t('invited', { name, email: body.staffEmail.trim() }));
   });
