@@ -8,7 +8,7 @@ import { space } from '@/constants/theme';
 import { useInterviewText } from '@/i18n/interview';
 import { useLanguage } from '@/i18n/language';
 import type { Invitation } from './upcoming';
-import { timeUntil, zoneNote } from './wording';
+import { placeAndRoom, timeUntil, zoneNote } from './wording';
 
 const replyTones = { attending: 'success', declined: 'danger', unanswered: 'warning' } as const;
 
@@ -28,7 +28,7 @@ export function InterviewCard({ invitation: { interview, foundation }, now, onPr
       time={istanbulTime(interview.startsAt)}
       date={formatDay(istanbulDay(interview.startsAt), language, 'short')}
       title={foundation.name}
-      place={[interview.place, interview.room].filter(Boolean).join(' · ')}
+      place={placeAndRoom(interview)}
       onPress={onPress}
     >
       {zone && <Text variant="caption">{zone}</Text>}

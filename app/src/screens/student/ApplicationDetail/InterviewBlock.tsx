@@ -1,7 +1,7 @@
 import { endOf, epochMs, formatDay, istanbulDay, istanbulTime, type Interview } from '@scholarship/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeMeeting, timeUntil, zoneNote } from '@/components/interview/wording';
+import { describeMeeting, placeAndRoom, timeUntil, zoneNote } from '@/components/interview/wording';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -44,7 +44,7 @@ export function InterviewBlock({ interview, phone, now }: Props): ReactElement {
   const t = useInterviewText();
   const language = useLanguage();
   const calendar = useAction(() => addToCalendar(interview.applicationId));
-  const { startsAt, place, room, address, meetingUrl, previousStartsAt, previousPlace } = interview;
+  const { startsAt, place, address, meetingUrl, previousStartsAt, previousPlace } = interview;
   const ahead = now < epochMs(startsAt);
   const zone = zoneNote(startsAt, language);
   // Staff may put the whole address in `place`; only a remote interview has no door to find.
@@ -71,7 +71,7 @@ export function InterviewBlock({ interview, phone, now }: Props): ReactElement {
           title={t('moved')}
           message={[
             t('before', { when: describeMeeting(previousStartsAt, previousPlace, language) }),
-            t('after', { when: describeMeeting(startsAt, place, language) }),
+            t('after', { when: describeMeeting(startsAt, placeAndRoom(interview), language) }),
           ].join('\n')}
         />
       )}
@@ -80,7 +80,7 @@ export function InterviewBlock({ interview, phone, now }: Props): ReactElement {
 
       <Part icon={destination ? 'location-outline' : 'videocam-outline'} label={t('place')}>
         <Text variant="rowTitle" selectable>
-          {[place, room].filter(Boolean).join(' · ')}
+          {placeAndRoom(interview)}
         </Text>
         {[address, meetingUrl].filter(Boolean).map((line) => (
           <Text key={line} selectable>
