@@ -60,7 +60,7 @@ export const useAgendaText = defineText('agenda', {
     applicants_one: '1 applicant',
     applicants_other: '{{count}} applicants',
     nobody: 'Nobody to invite',
-    leftOut: 'Left out, as decided or withdrawn: {{n}}',
+    leftOut: 'The plan leaves out {{n}} already decided or withdrawn.',
     alreadyInvited: 'Give a new time to those invited before ({{n}})',
     when: 'Days and hours',
     where: 'Where',
