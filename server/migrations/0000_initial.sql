@@ -324,6 +324,8 @@ CREATE INDEX "applications_period" ON "applications" USING btree ("period_id","s
 CREATE INDEX "applications_national_id" ON "applications" USING btree ("period_id","national_id") WHERE "applications"."status" <> 'draft';--> statement-breakpoint
 CREATE INDEX "applications_by_date" ON "applications" USING btree ("foundation_id","submitted_at","id") WHERE "applications"."status" <> 'draft';--> statement-breakpoint
 CREATE INDEX "applications_by_gpa" ON "applications" USING btree ("foundation_id","gpa_key","id") WHERE "applications"."status" <> 'draft';--> statement-breakpoint
+CREATE INDEX "applications_by_name" ON "applications" USING btree ("foundation_id","name_key" collate "C","id") WHERE "applications"."status" <> 'draft';--> statement-breakpoint
+CREATE INDEX "applications_search" ON "applications" USING btree ("foundation_id","search_key","id") WHERE "applications"."status" <> 'draft';--> statement-breakpoint
 CREATE INDEX "applications_by_income" ON "applications" USING btree ("foundation_id","income_kurus","id") WHERE "applications"."status" <> 'draft';--> statement-breakpoint
 CREATE INDEX "events_application" ON "events" USING btree ("application_id","id");--> statement-breakpoint
 CREATE INDEX "chat_blocks_blocked" ON "chat_blocks" USING btree ("blocked_id");--> statement-breakpoint
