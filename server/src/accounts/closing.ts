@@ -45,7 +45,7 @@ export async function closeAccount(ctx: Context, user: StoredUser): Promise<void
     await tx.delete(invites).where(eq(invites.invitedBy, id));
     await tx.delete(mailQueue).where(eq(mailQueue.userId, id));
     await forgetChatUser(ctx, tx, id);
-    return discardDraftsOf(ctx, tx, id);
+    return discardDraftsOf(tx, id);
   });
   await removeFiles(ctx, storageIds);
 }

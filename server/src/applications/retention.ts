@@ -36,7 +36,7 @@ export const retainedApplications = (ctx: Context, userId: string): Promise<Reta
     .orderBy(applications.submittedAt);
 
 /** Removes a closing account's drafts, and returns the files to remove after the commit. */
-export async function discardDraftsOf(_ctx: Context, tx: Tx, userId: string): Promise<string[]> {
+export async function discardDraftsOf(tx: Tx, userId: string): Promise<string[]> {
   return deleteApplications(tx, and(eq(applications.studentId, userId), eq(applications.status, 'draft')));
 }
 

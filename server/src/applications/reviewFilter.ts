@@ -35,14 +35,14 @@ export function reviewSql(foundationId: string, filter: ReviewFilter): ReviewSql
   const { key, order: usual } = sorts[filter.sort];
   const order = filter.order ?? usual;
   const ofFoundation = eq(applications.foundationId, sql.placeholder('foundationId'));
+  const visible = and(ofFoundation, sql`${applications.status} <> 'draft'`);
+  const patterns = sql`array(select json_array_elements_text(${sql.placeholder('patterns')}::text::json))`;
+  const matches = sql`select ${applications.id} from ${applications} where ${visible} and ${applications.searchKey} like all (${patterns})`;
   const where = and(
-    ofFoundation,
-    sql`${applications.status} <> 'draft'`,
+    visible,
     filter.periodId ? eq(applications.periodId, sql.placeholder('periodId')) : undefined,
     filter.status ? eq(applications.status, sql.placeholder('status')) : undefined,
-    values.patterns
-      ? sql`${applications.searchKey} like all (array(select json_array_elements_text(${sql.placeholder('patterns')}::text::json)))`
-      : undefined,
+    values.patterns ? sql`${applications.id} = any (array(${matches}))` : undefined,
   );
   // The cursor is only an id: the sort keys never change after submission, and names stay out of URLs.
   const after = sql`${sql.placeholder('after')}::uuid`;

@@ -71,6 +71,11 @@ export const applications = pgTable(
       index('applications_national_id').on(table.periodId, table.nationalId).where(submitted),
       index('applications_by_date').on(table.foundationId, table.submittedAt, table.id).where(submitted),
       index('applications_by_gpa').on(table.foundationId, table.gpaKey, table.id).where(submitted),
+      index('applications_by_name')
+        .on(table.foundationId, sql`${table.nameKey} collate "C"`, table.id)
+        .where(submitted),
+      // A search reads this narrow index alone, instead of every wide row of the foundation.
+      index('applications_search').on(table.foundationId, table.searchKey, table.id).where(submitted),
       index('applications_by_income').on(table.foundationId, table.incomeKurus, table.id).where(submitted),
     ];
   },
