@@ -78,6 +78,8 @@ test('a report hides the message at once, and a moderator’s suspension reaches
   await member(demo, page, 'Turna');
   await member(demo, author, 'Karga');
   await say(author, 'an unwanted advert');
+  await say(page, 'a question');
+  await page.screenshot({ path: 'test-results/screens/room.png' });
   await page.getByRole('button', { name: 'Report or block Karga' }).click();
   await page.getByRole('button', { name: 'Report', exact: true }).click();
   await page.getByRole('button', { name: 'Spam' }).click();
@@ -86,6 +88,7 @@ test('a report hides the message at once, and a moderator’s suspension reaches
   await signIn(moderator, await demo.account('moderator@example.com'));
   await moderator.goto('/app/reports');
   await expect(moderator.getByText('an unwanted advert')).toBeVisible();
+  await moderator.screenshot({ path: 'test-results/screens/report.png' });
   await moderator.getByRole('button', { name: 'Suspend user' }).last().click();
   await expect(moderator.getByText('Suspend Karga?')).toBeVisible();
   await moderator.getByRole('button', { name: 'Suspend user' }).last().click();

@@ -1,10 +1,10 @@
 import type { SentCode } from '@scholarship/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { useAction } from '@/hooks/useAction';
+import { useForm } from '@/hooks/useForm';
 import { useChatText } from '@/i18n/chat';
 import { api } from '@/services/api';
 
@@ -15,8 +15,7 @@ interface AddressStepProps {
 
 export function AddressStep({ onSent, onSkip }: AddressStepProps): ReactElement {
   const t = useChatText();
-  const [eduEmail, setEduEmail] = useState('');
-  const start = useAction(async () => onSent(await api.startVerification({ body: { eduEmail } })));
+  const form = useForm('startVerification', { eduEmail: '' }, (body) => api.startVerification({ body }).then(onSent));
   return (
     <>
       <Text variant="heading">{t('verifyTitle')}</Text>
@@ -24,18 +23,15 @@ export function AddressStep({ onSent, onSkip }: AddressStepProps): ReactElement 
       <Field
         label={t('eduEmail')}
         hint={t('eduEmailHint')}
-        error={start.problems.eduEmail}
-        value={eduEmail}
-        onChangeText={setEduEmail}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={() => void start.run()}
+        {...form.field('eduEmail')}
       />
-      {start.error && !start.problems.eduEmail && <Banner tone="danger" message={start.error.message} />}
-      <Button label={t('sendCode')} busy={start.busy} onPress={() => void start.run()} />
+      {form.message && <Banner tone="danger" message={form.message} />}
+      <Button label={t('sendCode')} busy={form.busy} onPress={form.submit} />
       <Button label={t('notNow')} variant="text" onPress={onSkip} />
     </>
   );

@@ -1,11 +1,12 @@
 import { codeRules, type ChatMember, type SentCode } from '@scholarship/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
+import { useForm } from '@/hooks/useForm';
 import { useChatText } from '@/i18n/chat';
 import { api } from '@/services/api';
 import { useCountdown } from './useCountdown';
@@ -19,24 +20,19 @@ interface CodeStepProps {
 
 export function CodeStep({ sent, onSent, onJoined, onOtherAddress }: CodeStepProps): ReactElement {
   const t = useChatText();
-  const [code, setCode] = useState('');
-  const [nickname, setNickname] = useState('');
   const seconds = useCountdown(sent.resendAt);
-  const join = useAction(async () => onJoined(await api.confirmVerification({ body: { code, nickname } })));
-  const resend = useAction(async () => {
-    onSent(await api.startVerification({ body: { eduEmail: sent.eduEmail } }));
-    join.reset();
-  });
-  const failure = join.problems.code || join.problems.nickname ? resend.error : (join.error ?? resend.error);
+  const form = useForm('confirmVerification', { code: '', nickname: '' }, (body) =>
+    api.confirmVerification({ body }).then(onJoined),
+  );
+  const resend = useAction(() => api.startVerification({ body: { eduEmail: sent.eduEmail } }).then(onSent));
+  const failure = resend.error?.message ?? form.message;
   return (
     <>
       <Text variant="heading">{t('codeTitle')}</Text>
       <Text color="secondary">{t('codeSent', { email: sent.eduEmail, minutes: codeRules.validMinutes })}</Text>
       <Field
         label={t('code')}
-        error={join.problems.code}
-        value={code}
-        onChangeText={setCode}
+        {...form.field('code')}
         inputMode="numeric"
         autoComplete="one-time-code"
         inputStyle={styles.code}
@@ -44,15 +40,12 @@ export function CodeStep({ sent, onSent, onJoined, onOtherAddress }: CodeStepPro
       <Field
         label={t('nickname')}
         hint={t('nicknameHint')}
-        error={join.problems.nickname}
-        value={nickname}
-        onChangeText={setNickname}
+        {...form.field('nickname')}
         autoCorrect={false}
         returnKeyType="done"
-        onSubmitEditing={() => void join.run()}
       />
-      {failure && <Banner tone="danger" message={failure.message} />}
-      <Button label={t('join')} busy={join.busy} onPress={() => void join.run()} />
+      {failure && <Banner tone="danger" message={failure} />}
+      <Button label={t('join')} busy={form.busy} onPress={form.submit} />
       <Button
         label={seconds ? t('resendIn', { seconds }) : t('resend')}
         variant="secondary"
