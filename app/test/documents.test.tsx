@@ -9,9 +9,16 @@ import { Linking, Modal, Platform } from 'react-native';
 import { wipeSession } from '@/stores/session';
 import { useUploadQueue } from '@/stores/uploads';
 import { launchApp, withStandIn } from './support/app';
-import { answerCameraPrompt, fitDevices, heicHeader, pickNext, sharp, sidewaysPhoto } from './support/capture';
+import {
+  answerCameraPrompt,
+  fitDevices,
+  heicHeader,
+  pickNext,
+  refuseNextUpload,
+  sharp,
+  sidewaysPhoto,
+} from './support/capture';
 
-jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
@@ -145,7 +152,7 @@ test('cancelling stops the upload and deletes the phone’s copy', async () => {
 
 test('a server that cannot store says so and offers Retry; signing out wipes the waiting file', async () => {
   const { student } = await openDocumentsStep();
-  await standIn.refuse('uploadDocument', 503, { code: 'storage_unavailable', message: 'The disk is full.' });
+  refuseNextUpload(503, { code: 'storage_unavailable', message: 'The disk is full.' });
   await choosePdf();
   await screen.findByText('The disk is full.');
   expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();

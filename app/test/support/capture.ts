@@ -11,6 +11,9 @@ import { runInThisContext } from 'node:vm';
 
 export const sharp = process.getBuiltinModule('node:module').createRequire(__filename)('sharp');
 const [NodeFormData, NodeBlob] = runInThisContext('[FormData, Blob]');
+const { FileSystemUploadTask } = jest.requireActual(
+  path.join(require.resolve('expo-file-system/package.json'), '../mocks/FileSystem'),
+);
 let serial = 0;
 
 function cached(bytes: Uint8Array): string {
@@ -69,9 +72,6 @@ async function upload(url: string, file: File, options) {
 }
 
 export function fitDevices(): void {
-  const { FileSystemUploadTask } = jest.requireActual(
-    path.join(require.resolve('expo-file-system/package.json'), '../mocks/FileSystem'),
-  );
   FileSystemUploadTask.prototype.start = upload;
   FileSystemUploadTask.prototype.cancel = function () {
     this.abort.abort();
@@ -93,4 +93,10 @@ export function pickNext(name: string, bytes: Uint8Array): void {
     canceled: false,
     assets: [{ name, uri: cached(bytes), lastModified: 0 }],
   });
+}
+
+export function refuseNextUpload(status: number, refusal: { code: string; message: string }): void {
+  jest
+    .spyOn(FileSystemUploadTask.prototype, 'start')
+    .mockResolvedValueOnce({ status, body: JSON.stringify(refusal), headers: {} });
 }

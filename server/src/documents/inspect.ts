@@ -34,8 +34,7 @@ export async function requireReadablePdf(bytes: Buffer): Promise<void> {
   });
   const verdict = await pdfPool.run(bytes, { signal: AbortSignal.timeout(pdfPatienceMs) }).catch((error: Error) => {
     const overwhelmed = error.name === 'AbortError' || /memory limit/.test(error.message);
-    if (overwhelmed) return 'damaged';
-    throw error;
+    throw overwhelmed ? refusals.heavyPdf() : error;
   });
   if (verdict === 'locked') throw refusals.lockedPdf();
   if (verdict === 'damaged') throw refusals.damagedPdf();

@@ -18,6 +18,11 @@ export const refusals = {
       tr: 'Bu PDF bozuk ya da eksik inmiş. Belgeyi yeniden indirip tekrar seçin.',
       en: 'This PDF is damaged or incomplete. Download it again and choose the new copy.',
     }),
+  heavyPdf: () =>
+    new Refusal(422, 'file_too_complex', {
+      tr: 'Bu PDF’nin kontrolü çok uzun sürdü. Yeniden seçin; yine olmazsa belgenin fotoğrafını çekin.',
+      en: 'This PDF took too long to check. Choose it again, and if that fails, photograph the document.',
+    }),
   lockedPdf: () =>
     new Refusal(422, 'file_locked', {
       tr: 'Bu PDF şifreyle açılıyor. Şifresiz bir kopyasını kaydedin ya da belgenin fotoğrafını çekin.',
