@@ -65,8 +65,9 @@ export default function Foundations(): ReactElement {
     testID: 'directory',
     data: listings,
     // Each keystroke redraws the mounted rows, and the default keeps 21 screens of them.
-    windowSize: 7,
-    keyExtractor: (listing) => listing.foundation.id,
+    windowSize: 5,
+    // Rows hold no state, and refilling them on a keystroke is cheaper than mounting new ones.
+    keyExtractor: (_, index) => String(index),
     renderItem: ({ item }) => (
       <FoundationRow listing={item} status={statusAt(item, standings)} now={today} onOpen={open} />
     ),
