@@ -239,6 +239,29 @@ test('losing the API in mid-form loses nothing', async ({ page, demo }) => {
   expect(answers).toMatchObject({ faculty: 'Hukuk', gpa: '3.90', statement: 'Bağlantı yokken yazıldı.' });
 });
 
+test('two tabs without the API keep each other’s edits', async ({ page, context, demo }) => {
+  const period = await demo.period((await demo.foundation()).staff);
+  const student = await demo.student();
+  await demo.draft(student, period, { currentStep: 2 });
+  await signIn(page, student);
+  const other = await context.newPage();
+  for (const tab of [page, other]) {
+    await continueDraft(tab, period);
+    await expect(shown(tab, 'Saved to your account')).toBeVisible();
+  }
+  await context.route(
+    ({ pathname }) => !pathname.startsWith('/app/'),
+    (route) => route.abort(),
+  );
+  await fill(page, { Faculty: 'Hukuk' });
+  await expect(field(other, 'Faculty')).toHaveValue('Hukuk');
+  await page.close();
+  await fill(other, { GPA: '3,9' });
+  await other.reload();
+  await expect(field(other, 'Faculty')).toHaveValue('Hukuk');
+  await expect(field(other, 'GPA')).toHaveValue('3,9');
+});
+
 test('a second application takes at most 15 taps and no typing', async ({ page, demo }) => {
   const student = await demo.student();
   const first = await demo.submitted(student, await demo.period((await demo.foundation()).staff));

@@ -78,6 +78,14 @@ export function withServerCopy(draft: Draft, copy: Application & Partial<DraftSu
   return { ...draft, applicationId: copy.id, period, foundation, saved };
 }
 
+/** Adds the unsent edits of another copy on this device, where they are the later ones. */
+export function withEditsOf(draft: Draft, other: Draft): Draft {
+  const later = entriesOf(other.pending).filter(
+    ([key, edit]) => edit.stamp > ((draft.pending[key] ?? draft.saved[key])?.stamp ?? -1),
+  );
+  return later.length ? { ...draft, pending: { ...draft.pending, ...Object.fromEntries(later) } } : draft;
+}
+
 /** A field that was edited again while its save travelled stays pending. */
 export function withAcknowledged(draft: Draft, sent: Edits): Draft {
   return {

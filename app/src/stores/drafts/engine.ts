@@ -38,6 +38,8 @@ export interface DraftEngine {
   /** Takes in a copy that a screen fetched, which may be old. */
   receive(copy: Application & DraftSubject): void;
   edit(periodId: string, values: FormValues): void;
+  /** Takes in a record that another browser tab stored. */
+  adopt(key: string, json: string): void;
   /** Sends waiting edits without the delay. Never rejects. */
   flush(): Promise<void>;
   /** Sends what waits and fetches what changed, for every draft. Never rejects. */
@@ -166,6 +168,7 @@ export function createDraftEngine({ userId, store, storage, api, now, onListChan
       change(periodId, (draft) => withEdits(draft, values, now()));
       syncAfter(periodId, debounceMs);
     },
+    adopt: (key, json) => shelf.adopt(key, json).forEach((periodId) => syncAfter(periodId, retryMs)),
     submit: (periodId) =>
       inTurn(periodId, async () => {
         let draft = shelf.get(periodId);

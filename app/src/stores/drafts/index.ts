@@ -7,6 +7,7 @@ import { create } from 'zustand';
 import { api } from '@/services/api';
 import { serverNow } from '@/services/clock';
 import { onReconnect } from '@/services/connection';
+import { onStoredElsewhere } from '@/services/otherTabs';
 import { invalidate } from '@/stores/cache';
 import { onSignOut, useSession } from '@/stores/session';
 import { isUnsynced, valuesOf, type DraftSubject } from './draft';
@@ -40,12 +41,14 @@ export function DraftSync(): null {
     engine = own;
     void own.load();
     const stopReconnect = onReconnect(() => void own.syncAll());
+    const stopOtherTabs = onStoredElsewhere(own.adopt);
     const appState = AppState.addEventListener(
       'change',
       (state) => void (state === 'active' ? own.syncAll() : own.flush()),
     );
     return () => {
       stopReconnect();
+      stopOtherTabs();
       appState.remove();
       own.stop();
       useDraftsState.setState(noDrafts);

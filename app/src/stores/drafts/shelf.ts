@@ -1,6 +1,6 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import type { StoreApi } from 'zustand';
-import type { Draft } from './draft';
+import { withEditsOf, type Draft } from './draft';
 import type { DraftEntry, DraftsState } from './state';
 
 export type DraftStorage = Pick<AsyncStorageStatic, 'getAllKeys' | 'multiGet' | 'setItem' | 'multiRemove'>;
@@ -10,6 +10,8 @@ export interface Shelf {
   get(periodId: string): Draft | undefined;
   put(draft: Draft): void;
   note(periodId: string, change: Partial<DraftEntry>): void;
+  /** Takes in what another tab stored, so that the next write from here keeps it. Gives the periods that changed. */
+  adopt(key: string, json: string): string[];
   remove(periodId: string): Promise<void>;
   /** From here on the shelf is empty and takes nothing, so that late replies cannot reach the next user. */
   close(): void;
@@ -50,6 +52,16 @@ export function createShelf(userId: string, storage: DraftStorage, store: StoreA
   return {
     note,
     get: (periodId) => entryOf(periodId)?.draft,
+    adopt(key, json) {
+      if (closed || !key.startsWith(prefixOf(userId))) return [];
+      return readEntry(json).flatMap(([periodId, theirs]) => {
+        const mine = entryOf(periodId);
+        const draft = mine ? withEditsOf(mine.draft, theirs.draft) : theirs.draft;
+        if (draft === mine?.draft) return [];
+        setEntry(periodId, { ...mine, draft, write: 'done' });
+        return [periodId];
+      });
+    },
     async load() {
       const rows = await keysOf(storage, userId)
         .then((keys) => storage.multiGet(keys))
