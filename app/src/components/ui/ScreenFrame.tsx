@@ -132,7 +132,7 @@ const styles = StyleSheet.create({
     paddingTop: space.xl,
     paddingBottom: space.md,
   },
-  barWithBack: { gap: space.xs, paddingLeft: space.sm, paddingTop: space.sm },
+  barWithBack: { gap: space.xs, paddingLeft: space.sm, paddingTop: space.md },
   titles: { flex: 1 },
   innerTitle: { fontSize: 18, lineHeight: 24 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
