@@ -2,6 +2,7 @@ import { routes, type RouteName } from '@scholarship/domain';
 import { subscribe } from 'node:diagnostics_channel';
 import type { IncomingMessage, RequestListener } from 'node:http';
 import type { Socket } from 'node:net';
+import { finished } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 export interface Faults {
@@ -76,6 +77,8 @@ export function createFaults(): { faults: Faults; wrap: (listener: RequestListen
       if (fault.delayMs) await sleep(fault.delayMs);
       if (fault.cut === 'request') return void request.socket.destroy();
       if (fault.refusal) {
+        // Closing on an unread upload would reach the client as a broken connection.
+        await new Promise((resolve) => finished(request.resume(), resolve));
         response.writeHead(fault.refusal.status, { 'Content-Type': 'application/json' });
         return void response.end(JSON.stringify(fault.refusal.body));
       }
