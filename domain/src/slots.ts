@@ -57,3 +57,6 @@ export function freeSlots(plan: SlotPlan, taken: Booking[], now: Instant, wanted
   }
   return slots;
 }
+
+export const placeAndRoom = ({ place, room }: { place: string; room: string }): string =>
+  room ? `${place}, ${room}` : place;

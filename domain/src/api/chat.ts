@@ -140,14 +140,14 @@ const clientId = z
   .regex(/^[\w-]{1,64}$/)
   .optional();
 
-export const ClientFrame = z.discriminatedUnion('type', [
+export const clientFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('join'), roomId: fields.id, clientId }),
   z.object({ type: z.literal('message'), roomId: fields.id, text: fields.chatText, clientId }),
   newReport.extend({ type: z.literal('report'), clientId }),
   newBlock.extend({ type: z.literal('block'), clientId }),
   z.object({ type: z.literal('ping'), clientId }),
 ]);
-export type ClientFrame = z.input<typeof ClientFrame>;
+export type ClientFrame = z.input<typeof clientFrame>;
 
 export type ServerFrame =
   /** The newest page, oldest first. It replaces what the client held; `nextCursor` leads on through `listMessages`. */

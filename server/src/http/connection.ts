@@ -1,4 +1,4 @@
-import { ClientFrame, faultsOf, limits, type Language, type ServerFrame } from '@scholarship/domain';
+import { clientFrame, faultsOf, limits, type Language, type ServerFrame } from '@scholarship/domain';
 import type { RawData, WebSocket } from 'ws';
 import type * as z from 'zod';
 import { loadUser } from '../accounts/users';
@@ -7,7 +7,7 @@ import { tooLarge, toRefusal } from './failure';
 import type { Actor } from './handler';
 import { invalid, malformed } from './refusal';
 
-export type ChatFrame = Exclude<z.output<typeof ClientFrame>, { type: 'ping' }>;
+export type ChatFrame = Exclude<z.output<typeof clientFrame>, { type: 'ping' }>;
 
 export interface Connection {
   actor: Actor;
@@ -60,7 +60,7 @@ export function openConnection(ctx: Context, socket: WebSocket, actor: Actor, ha
     try {
       const json = parseJson(data as Buffer);
       if (typeof json.clientId === 'string') clientId = json.clientId;
-      const frame = ClientFrame.safeParse(json);
+      const frame = clientFrame.safeParse(json);
       if (!frame.success) throw invalid(faultsOf(frame.error));
       if (frame.data.type === 'ping') connection.send({ type: 'pong', clientId });
       else await handler.onFrame(connection, frame.data);

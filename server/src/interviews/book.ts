@@ -1,4 +1,4 @@
-import { awaitsDecision, type Interview, type NoticeContent, type RouteBody } from '@scholarship/domain';
+import { awaitsDecision, placeAndRoom, type Interview, type NoticeContent, type RouteBody } from '@scholarship/domain';
 import { getTableColumns, inArray, sql } from 'drizzle-orm';
 import { chunked } from '../applications/chunked';
 import { addEvents } from '../applications/events';
@@ -11,7 +11,7 @@ import { interviews } from '../db/schema/interviews';
 import type { Actor } from '../http/handler';
 import { noticeAbout, notify } from '../notices/notify';
 import { refusals } from './refusals';
-import { toInterview, whereOf, type StoredInterview } from './view';
+import { toInterview, type StoredInterview } from './view';
 
 type Details = RouteBody<'setInterview'>;
 
@@ -52,13 +52,13 @@ function outcomeOf({ application, details }: Invitation, old: StoredInterview | 
     cancelled: false,
     updatedAt: now,
   };
-  const current = { startsAt: details.startsAt.toISOString(), place: whereOf(details) };
+  const current = { startsAt: details.startsAt.toISOString(), place: placeAndRoom(details) };
   if (!old || old.cancelled)
     return { application, row: fresh, news: { kind: 'interview_set', ...current }, onTimeline: true };
 
   const differs = (field: keyof Details): boolean => old[field].valueOf() !== details[field].valueOf();
   if (differs('startsAt') || whereFields.some(differs)) {
-    const previousPlace = whereOf(old);
+    const previousPlace = placeAndRoom(old);
     return {
       application,
       row: { ...fresh, previousStartsAt: old.startsAt, previousPlace },

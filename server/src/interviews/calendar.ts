@@ -1,4 +1,4 @@
-import { endOf, type Language, type Wording } from '@scholarship/domain';
+import { endOf, placeAndRoom, type Language, type Wording } from '@scholarship/domain';
 import { eq } from 'drizzle-orm';
 import type { Response } from 'express';
 import ical, { ICalAlarmType, ICalEventStatus } from 'ical-generator';
@@ -6,7 +6,6 @@ import type { Context } from '../context';
 import { foundations } from '../db/schema/foundations';
 import type { Actor } from '../http/handler';
 import { lockInterview } from './update';
-import { whereOf } from './view';
 
 const words = {
   title: { tr: 'Burs mülakatı', en: 'Scholarship interview' },
@@ -39,7 +38,7 @@ export const calendarOf = (ctx: Context, actor: Actor, id: string, language: Lan
           start: interview.startsAt,
           end: new Date(endOf(interview)),
           summary: labelled(words.title, foundation?.name),
-          location: [whereOf(interview), interview.address].filter(Boolean).join(', '),
+          location: [placeAndRoom(interview), interview.address].filter(Boolean).join(', '),
           description: [
             interview.meetingUrl,
             labelled(words.bring, interview.bring),

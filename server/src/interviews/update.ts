@@ -1,4 +1,4 @@
-import { endOf, istanbulDay, type Attendance, type Interview, type RouteBody } from '@scholarship/domain';
+import { endOf, istanbulDay, placeAndRoom, type Attendance, type Interview, type RouteBody } from '@scholarship/domain';
 import { eq } from 'drizzle-orm';
 import { addEvents } from '../applications/events';
 import { lockApplication } from '../applications/load';
@@ -9,7 +9,7 @@ import { interviews } from '../db/schema/interviews';
 import type { Actor } from '../http/handler';
 import { noticeAbout, notify } from '../notices/notify';
 import { refusals } from './refusals';
-import { toInterview, whereOf, type StoredInterview } from './view';
+import { toInterview, type StoredInterview } from './view';
 
 /** The interview may be a cancelled one. */
 export async function lockInterview(
@@ -36,7 +36,11 @@ export const cancelInterview = (ctx: Context, actor: Actor, id: string): Promise
     await change(tx, interview, { cancelled: true, sequence: interview.sequence + 1, reply: null, replyReason: '' });
     const startsAt = interview.startsAt.toISOString();
     await addEvents(ctx, tx, actor, [
-      { applicationId: application.id, kind: 'interview_cancelled', detail: { startsAt, place: whereOf(interview) } },
+      {
+        applicationId: application.id,
+        kind: 'interview_cancelled',
+        detail: { startsAt, place: placeAndRoom(interview) },
+      },
     ]);
     await notify(ctx, tx, [noticeAbout(application, { kind: 'interview_cancelled', startsAt })]);
   });

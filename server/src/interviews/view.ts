@@ -25,7 +25,3 @@ export const toInterview = (row: StoredInterview): Interview => ({
   previousPlace: row.previousPlace,
   updatedAt: row.updatedAt.toISOString(),
 });
-
-/** The place with its room, as notices, the timeline and the calendar name it. */
-export const whereOf = ({ place, room }: Pick<Interview, 'place' | 'room'>): string =>
-  room ? `${place}, ${room}` : place;

@@ -1,4 +1,4 @@
-import { formatDay, istanbulDay, istanbulTime } from '@scholarship/domain';
+import { formatDay, istanbulDay, istanbulTime, placeAndRoom } from '@scholarship/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -8,7 +8,7 @@ import { space } from '@/constants/theme';
 import { useInterviewText } from '@/i18n/interview';
 import { useLanguage } from '@/i18n/language';
 import type { Invitation } from './upcoming';
-import { placeAndRoom, timeUntil, zoneNote } from './wording';
+import { timeUntil, zoneNote } from './wording';
 
 const replyTones = { attending: 'success', declined: 'danger', unanswered: 'warning' } as const;
 

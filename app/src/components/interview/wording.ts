@@ -7,13 +7,10 @@ import {
   isOutsideIstanbul,
   istanbulDay,
   minuteMs,
-  type Interview,
   type Language,
   type Span,
 } from '@scholarship/domain';
 import { useInterviewText } from '@/i18n/interview';
-
-export const placeAndRoom = ({ place, room }: Interview): string => (room ? `${place}, ${room}` : place);
 
 export function describeMeeting(startsAt: string, place: string | null | undefined, language: Language): string {
   const zone = isOutsideIstanbul(startsAt) ? ` (${useInterviewText.t('istanbul')})` : '';

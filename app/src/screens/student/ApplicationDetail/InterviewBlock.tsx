@@ -1,7 +1,15 @@
-import { endOf, epochMs, formatDay, istanbulDay, istanbulTime, type Interview } from '@scholarship/domain';
+import {
+  endOf,
+  epochMs,
+  formatDay,
+  istanbulDay,
+  istanbulTime,
+  placeAndRoom,
+  type Interview,
+} from '@scholarship/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeMeeting, placeAndRoom, timeUntil, zoneNote } from '@/components/interview/wording';
+import { describeMeeting, timeUntil, zoneNote } from '@/components/interview/wording';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
