@@ -96,14 +96,13 @@ test('going to the background sends the edit without waiting for the delay', asy
   const earlier = listeners.calls.length;
   await openDraft({ currentStep: 2 });
   const input = await screen.findByLabelText('Faculty');
-  const sent = jest.spyOn(globalThis, 'fetch');
+  // The edit's delay never starts, so only going to the background can send it.
+  const timers = jest.spyOn(globalThis, 'setTimeout').mockImplementation(() => undefined);
   fireEvent.changeText(input, 'Hukuk');
+  expect(timers).toHaveBeenCalledWith(expect.any(Function), 1000);
+  timers.mockRestore();
   await act(async () => listeners.calls.slice(earlier).forEach(([, listener]) => listener('background')));
-  expect(sent).toHaveBeenCalledWith(
-    expect.any(String),
-    expect.objectContaining({ body: expect.stringContaining('Hukuk') }),
-  );
-  sent.mockRestore();
+  await waitFor(async () => expect((await onServer()).answers.faculty).toBe('Hukuk'));
   await screen.findByText('Saved to your account');
 });
 
