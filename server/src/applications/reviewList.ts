@@ -22,17 +22,17 @@ import { reviewShape, reviewSql } from './reviewFilter';
 const iso = (column: Column): SQL => sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 // One JSON value a row: mapping ten columns of fifty rows in Node cost more than the rest of the request.
-const row = sql<ApplicationRow>`json_build_object(
-  'id', ${applications.id},
-  'foundationId', ${applications.foundationId},
-  'periodId', ${applications.periodId},
-  'type', ${applications.type},
-  'status', ${applications.status},
-  'reference', ${applications.reference},
-  'submittedAt', ${iso(applications.submittedAt)},
-  'updatedAt', ${iso(applications.updatedAt)},
-  'answers', ${applications.summary},
-  'householdIncome', ${applications.incomeKurus} / 100.0)`;
+const row = sql<ApplicationRow>`(select row_to_json(shown) from (select
+  ${applications.id},
+  ${applications.foundationId} as "foundationId",
+  ${applications.periodId} as "periodId",
+  ${applications.type},
+  ${applications.status},
+  ${applications.reference},
+  ${iso(applications.submittedAt)} as "submittedAt",
+  ${iso(applications.updatedAt)} as "updatedAt",
+  ${applications.summary} as answers,
+  ${applications.incomeKurus} / 100::float8 as "householdIncome") shown)`;
 
 type PageStatement = { execute: (values: Record<string, unknown>) => Promise<{ row: ApplicationRow }[]> };
 type ListForReview = (foundationId: string, query: RouteQuery<'listForReview'>) => Promise<ReviewPage>;
