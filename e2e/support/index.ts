@@ -42,3 +42,9 @@ export async function signIn(page: Page, account: string | { email: string }, pa
   await button.click();
   await expect(page.getByLabel(/^(Password|Şifre)$/)).toBeHidden();
 }
+
+/** Sets the browser's own font size to a multiple of the usual one. The app reads it when it loads. */
+export async function setTextSize(page: Page, scale: number): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+}

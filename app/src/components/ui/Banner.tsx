@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, tones, type ColorName, type Tone } from '@/constants/theme';
+import { useAnnouncement } from './announce';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useLargeText } from './useLargeText';
 
 const marks: Record<Tone, { name: IconName; color: ColorName }> = {
   neutral: { name: 'information-circle-outline', color: 'secondary' },
@@ -25,12 +27,13 @@ interface BannerProps {
 }
 
 export function Banner({ message, title, tone = 'info', icon, action, children, testID }: BannerProps): ReactElement {
+  const large = useLargeText();
+  useAnnouncement(tone === 'danger' || tone === 'success' ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
       testID={testID}
       role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: tones[tone].tint }]}
+      style={[styles.banner, large && styles.stacked, { backgroundColor: tones[tone].tint }]}
     >
       <Icon name={icon ?? marks[tone].name} color={marks[tone].color} />
       <View style={styles.text}>
@@ -53,6 +56,7 @@ export function Banner({ message, title, tone = 'info', icon, action, children, 
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: 10, padding: space.md, borderRadius: radius.field },
-  text: { flex: 1, gap: 2 },
+  stacked: { flexDirection: 'column', gap: space.xs },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
   action: { marginTop: 6 },
 });

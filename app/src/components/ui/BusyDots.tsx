@@ -1,10 +1,13 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
 import { colors, type ColorName } from '@/constants/theme';
+import { useReducedMotion } from './useReducedMotion';
 
 export function BusyDots({ color }: { color: ColorName }): ReactElement {
   const [phase] = useState(() => new Animated.Value(0));
+  const still = useReducedMotion();
   useEffect(() => {
+    if (still) return undefined;
     const loop = Animated.loop(
       Animated.timing(phase, {
         toValue: 1,
@@ -15,7 +18,7 @@ export function BusyDots({ color }: { color: ColorName }): ReactElement {
     );
     loop.start();
     return () => loop.stop();
-  }, [phase]);
+  }, [phase, still]);
 
   return (
     <View style={styles.dots}>

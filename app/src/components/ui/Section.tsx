@@ -17,7 +17,7 @@ export function Section({
   return (
     <View testID={testID} style={styles.section}>
       <View style={styles.head}>
-        <Text variant="overline" role="heading" style={styles.title}>
+        <Text variant="overline" role="heading" aria-level={2} style={styles.title}>
           {title}
         </Text>
         {action}

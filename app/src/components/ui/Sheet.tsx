@@ -1,18 +1,11 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, space } from '@/constants/theme';
 import { useCommonText } from '@/i18n/common';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useReducedMotion } from './useReducedMotion';
 
 export interface SheetProps {
   title: string;
@@ -44,11 +37,13 @@ export function Sheet({
 }: SheetProps & Layering): ReactElement {
   const t = useCommonText();
   const insets = useSafeAreaInsets();
+  const still = useReducedMotion();
   const floating = useWindowDimensions().width >= 600;
   const sheet = (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
       <View style={[styles.stage, { paddingTop: insets.top + space.xxl }, floating && styles.centred]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        {/* Not a Pressable, which would take a browser's focus when the dialog opens. */}
+        <View onStartShouldSetResponder={() => true} onResponderRelease={onClose} style={StyleSheet.absoluteFill} />
         <View
           testID={testID}
           style={[styles.sheet, floating ? [styles.floating, wide && styles.wide] : { paddingBottom: insets.bottom }]}
@@ -86,7 +81,7 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={still ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >

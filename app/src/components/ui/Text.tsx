@@ -1,6 +1,13 @@
 import { upperCase } from '@scholarship/domain';
 import { Children, type ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type StyleProp,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { browserTextScale } from '@/constants/textScale';
 import { colors, fonts, type ColorName } from '@/constants/theme';
 import { useLanguage } from '@/i18n/language';
 
@@ -15,22 +22,41 @@ export interface TextProps extends NativeTextProps {
 
 const headingLevels: Partial<Record<TextVariant, number>> = { title: 1, heading: 2 };
 
-export function Text({ variant = 'body', color, bold, center, style, children, ...props }: TextProps): ReactElement {
+/** As on the phones themselves, text that is already big grows less than body text, which doubles. */
+const mostGrowth: Partial<Record<TextVariant, number>> = { title: 1.5, heading: 1.8, amount: 1.25, count: 1.4 };
+
+function enlarged(style: StyleProp<TextStyle>, scale: number): TextStyle {
+  const { fontSize, lineHeight } = StyleSheet.flatten(style) as Required<TextStyle>;
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
+
+export function Text({
+  variant = 'body',
+  color,
+  bold,
+  center,
+  maxFontSizeMultiplier = mostGrowth[variant] ?? 2,
+  style,
+  children,
+  ...props
+}: TextProps): ReactElement {
   const language = useLanguage();
   const level = headingLevels[variant];
+  const scale = props.allowFontScaling === false ? 1 : Math.min(browserTextScale, maxFontSizeMultiplier);
+  const look = [
+    styles.base,
+    variants[variant],
+    color && { color: colors[color] },
+    bold && styles.bold,
+    center && styles.center,
+    style,
+  ];
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
-      style={[
-        styles.base,
-        variants[variant],
-        color && { color: colors[color] },
-        bold && styles.bold,
-        center && styles.center,
-        style,
-      ]}
+      style={scale > 1 ? [look, enlarged(look, scale)] : look}
     >
       {variant === 'overline'
         ? Children.map(children, (child) => (typeof child === 'string' ? upperCase(child, language) : child))
