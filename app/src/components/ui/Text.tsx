@@ -18,6 +18,7 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   bold?: boolean;
   center?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 const headingLevels: Partial<Record<TextVariant, number>> = { title: 1, heading: 2 };
