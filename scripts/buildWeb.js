@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { appFolder, expo } from './expo.js';
 import { root } from './run.js';
+import { slimWeb } from './slimWeb.js';
 import { isStale } from './stale.js';
 
 const dist = join(appFolder, 'dist');
@@ -14,6 +15,7 @@ const sources = [
     .map((name) => join(appFolder, name)),
   join(root, 'domain/src'),
   join(root, 'package-lock.json'),
+  join(root, 'scripts/slimWeb.js'),
 ];
 
 function precompress(folder) {
@@ -29,7 +31,7 @@ function precompress(folder) {
 if (isStale(join(dist, 'index.html'), sources)) {
   console.log('Building the browser app…');
   const startedAt = new Date();
-  expo(['export', '--platform', 'web', '--output-dir', staging]);
+  expo(['export', '--platform', 'web', '--output-dir', staging], { SLIM_FILES: JSON.stringify(await slimWeb()) });
   precompress(staging);
   // Dated from the start, so that an edit made during the build leads to another build.
   utimesSync(join(staging, 'index.html'), startedAt, startedAt);

@@ -1,0 +1,17 @@
+import { expect, test } from './support';
+
+test('the scripts that every visit starts with are compressed, cacheable and at most 400 kB', async ({ request }) => {
+  const page = await (await request.get('/app/')).text();
+  const scripts = [...page.matchAll(/<script src="([^"]+)"/g)].map(([, path]) => path);
+  expect(scripts).not.toEqual([]);
+  let bytes = 0;
+  for (const path of scripts) {
+    const headers = (await request.get(path, { headers: { 'Accept-Encoding': 'gzip' } })).headers();
+    expect(headers).toMatchObject({
+      'content-encoding': 'gzip',
+      'cache-control': expect.stringContaining('immutable'),
+    });
+    bytes += Number(headers['content-length']);
+  }
+  expect(bytes).toBeLessThanOrEqual(400_000);
+});
