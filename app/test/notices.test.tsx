@@ -1,14 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { FakePushChannel } from '@scholarship/testing/fakePushChannel';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
+import { AccessibilityInfo } from 'react-native';
 import { container } from '@/navigation/container';
+import { alertsBlocked, allowAlerts, turnOnAlerts } from '@/services/push/alerts';
 import { socket } from '@/services/socket';
 import { launchApp, withStandIn } from './support/app';
 import { phone } from './support/notifications';
 
 const standIn = withStandIn();
 const shown = jest.mocked(Notifications.scheduleNotificationAsync);
-beforeEach(() => shown.mockClear());
+const prompt = jest.mocked(Notifications.requestPermissionsAsync);
+beforeEach(() => [shown, prompt].forEach((mock) => mock.mockClear()));
 
 async function applicant() {
   const { staff } = await standIn.foundation();
@@ -21,14 +25,38 @@ async function applicant() {
 
 const socketOpens = () => waitFor(() => expect(socket.status()).toBe('open'));
 
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+
+test('the app says what notifications are for, and has a channel, before the phone asks', async () => {
+  const student = await standIn.student();
+  phone.permission = 'unasked';
+  await launchApp({ as: student });
+  await screen.findByText(/remind you before an interview/);
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalled();
+  expect(prompt).not.toHaveBeenCalled();
+
+  await press('Continue');
+  await waitFor(async () => expect((await student.api.getMe()).pushTokens).toHaveLength(1));
+  expect(prompt).toHaveBeenCalledTimes(1);
+});
+
+test('"Not now" is not asked again, and the prompt can still be had later', async () => {
+  phone.permission = 'unasked';
+  await launchApp({ as: await standIn.student() });
+  await press('Not now');
+  await waitFor(async () => expect(await AsyncStorage.getItem('alerts-offered')).toBeTruthy());
+  expect(await allowAlerts()).toBe(false);
+  expect(prompt).not.toHaveBeenCalled();
+
+  await turnOnAlerts();
+  expect(await alertsBlocked()).toBe(false);
+});
+
 test('a status change is shown by the phone, and tapping it opens the application and marks it read', async () => {
   const { student, id, move } = await applicant();
   await launchApp({ as: student });
   await socketOpens();
   await waitFor(async () => expect((await student.api.getMe()).pushTokens).toHaveLength(1));
-  expect(jest.mocked(Notifications.setNotificationChannelAsync).mock.invocationCallOrder[0]).toBeLessThan(
-    jest.mocked(Notifications.requestPermissionsAsync).mock.invocationCallOrder[0],
-  );
 
   await move('submitted', 'under_review');
   await waitFor(() => expect(shown).toHaveBeenCalledTimes(1));
@@ -69,13 +97,15 @@ test('a dropped socket comes back and misses nothing', async () => {
 
 test('with notifications denied, the dashboard and the inbox still get the news', async () => {
   const { student, move } = await applicant();
-  phone.answer = 'denied';
+  Object.assign(phone, { permission: 'unasked', answer: 'denied' });
   await launchApp({ as: student });
+  await press('Continue');
   await socketOpens();
   await move('submitted', 'under_review');
 
   await screen.findByText('Under review');
   await screen.findByRole('button', { name: 'Notices, 1 unread' });
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expect.stringMatching(/Under review$/));
   expect(shown).not.toHaveBeenCalled();
   expect((await student.api.getMe()).pushTokens).toEqual([]);
   fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
@@ -91,7 +121,6 @@ test('a tap that starts the app opens its application', async () => {
 
 test("the server's interview reminder is not shown, since the phone schedules its own", async () => {
   const pushChannel = new FakePushChannel();
-  phone.permission = 'granted';
   await launchApp({ as: await standIn.student(), pushChannel });
   await socketOpens();
   act(() => {

@@ -43,7 +43,7 @@ function Visit({ user, pushChannel }: Props & { user: User | null }): ReactEleme
       theme={theme}
       linking={linking}
       initialState={initialState}
-      documentTitle={{ formatter: () => t('appName') }}
+      documentTitle={{ formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · ') }}
       onStateChange={(state) => rememberPlace(user, state)}
       onReady={() => {
         rememberPlace(user, container.getRootState());

@@ -1,8 +1,10 @@
+import { Platform } from 'react-native';
+
 /** expo-notifications as a phone answers it, with the user's part played by the test. */
 const tapListeners = new Set<(response: unknown) => void>();
 
 export const phone = {
-  permission: 'undetermined' as 'undetermined' | 'granted' | 'denied',
+  permission: 'granted' as 'unasked' | 'granted' | 'denied',
   /** What the user answers when asked. */
   answer: 'granted' as 'granted' | 'denied',
   lastResponse: null as unknown,
@@ -12,15 +14,21 @@ export const phone = {
     tapListeners.forEach((listener) => listener(phone.lastResponse));
   },
   reset() {
-    Object.assign(phone, { permission: 'undetermined', answer: 'granted', lastResponse: null });
+    Object.assign(phone, { permission: 'granted', answer: 'granted', lastResponse: null });
     phone.scheduled.clear();
   },
 };
 
-const permission = () => ({ status: phone.permission, granted: phone.permission === 'granted', canAskAgain: true });
+/** Android 13 says `denied` before it has asked, and will ask again after a first refusal. */
+function permission() {
+  const granted = phone.permission === 'granted';
+  const unasked = phone.permission === 'unasked';
+  return Platform.OS === 'android'
+    ? { granted, status: granted ? 'granted' : 'denied', canAskAgain: true }
+    : { granted, status: unasked ? 'undetermined' : phone.permission, canAskAgain: phone.permission !== 'denied' };
+}
 
 export const AndroidImportance = { DEFAULT: 5, HIGH: 6 };
-export const PermissionStatus = { GRANTED: 'granted', DENIED: 'denied', UNDETERMINED: 'undetermined' };
 export const SchedulableTriggerInputTypes = { DATE: 'date', TIME_INTERVAL: 'timeInterval' };
 
 export const setNotificationHandler = jest.fn();
@@ -35,8 +43,6 @@ export const scheduleNotificationAsync = jest.fn(async (request) => {
   phone.scheduled.set(identifier, { ...request, identifier });
   return identifier;
 });
-export const getAllScheduledNotificationsAsync = jest.fn(async () => [...phone.scheduled.values()]);
-export const cancelScheduledNotificationAsync = jest.fn(async (id) => void phone.scheduled.delete(id));
 export const cancelAllScheduledNotificationsAsync = jest.fn(async () => phone.scheduled.clear());
 export const dismissAllNotificationsAsync = jest.fn(async () => undefined);
 export const getLastNotificationResponse = () => phone.lastResponse;

@@ -8,6 +8,8 @@ export const alertsBlocked = async (): Promise<boolean> => false;
 
 export const allowAlerts = async (): Promise<boolean> => true;
 
+export const turnOnAlerts = async (): Promise<void> => undefined;
+
 export async function showAlert({ title, body }: Notice): Promise<void> {
   toast(`${title}\n${body}`);
 }
