@@ -10,6 +10,8 @@ export type ScreenEntry = {
     /** Its link, after `/app/`. */
     path: string;
     roles: Audience[];
+    /** Of no use offline, so a browser downloads it only when it is opened. */
+    onlineOnly?: true;
     load: () => Promise<{ default: ComponentType<ScreenProps<Name>> }>;
   };
 }[ScreenName];

@@ -2,19 +2,11 @@ import type { Audience, Background, ScreenEntry } from './entry';
 import { accountScreens } from './screens/account';
 import { chatScreens } from './screens/chat';
 import { formBackground, formScreens } from './screens/form';
-import { manageScreens } from './screens/manage';
-import { reviewScreens } from './screens/review';
+import { staffScreens } from './screens/staff';
 import { studentBackground, studentScreens } from './screens/student';
 import { tabIcons, tabsOf } from './tabs';
 
-const screens = [
-  ...accountScreens,
-  ...studentScreens,
-  ...formScreens,
-  ...chatScreens,
-  ...reviewScreens,
-  ...manageScreens,
-];
+const screens = [...accountScreens, ...studentScreens, ...formScreens, ...chatScreens, ...staffScreens];
 
 export const backgrounds: Background[] = [...formBackground, ...studentBackground];
 

@@ -4,16 +4,13 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { AccountParams } from './screens/account';
 import type { ChatParams } from './screens/chat';
 import type { FormParams } from './screens/form';
-import type { ManageParams } from './screens/manage';
-import type { ReviewParams } from './screens/review';
+import type { StaffParams } from './screens/staff';
 import type { StudentParams } from './screens/student';
 import type { TabName } from './tabs';
 
 type Flatten<T> = { [Key in keyof T]: T[Key] };
 
-export type ScreenParams = Flatten<
-  AccountParams & ChatParams & FormParams & ManageParams & ReviewParams & StudentParams
->;
+export type ScreenParams = Flatten<AccountParams & ChatParams & FormParams & StaffParams & StudentParams>;
 export type ScreenName = keyof ScreenParams;
 
 export type TabParams = Pick<ScreenParams, TabName>;

@@ -9,7 +9,6 @@ export interface AccountParams {
   Notices: undefined;
   Profile: undefined;
   DeleteAccount: undefined;
-  AddFoundation: undefined;
 }
 
 export const accountScreens: ScreenEntry[] = [
@@ -29,11 +28,5 @@ export const accountScreens: ScreenEntry[] = [
     path: 'delete-account',
     roles: [...roles],
     load: () => import('@/screens/account/DeleteAccount'),
-  },
-  {
-    name: 'AddFoundation',
-    path: 'add-foundation',
-    roles: ['moderator'],
-    load: () => import('@/screens/moderator/AddFoundation'),
   },
 ];
