@@ -70,14 +70,24 @@ export function indexDirectory(
     .sort((a, b) => byText(a.key, b.key))
     .map(({ listing }) => listing);
   const names = listings.map((listing) => foldText(listing.foundation.name));
-  const fuse = new Fuse(names, { threshold: 0.34, ignoreLocation: true, useTokenSearch: true, tokenMatch: 'all' });
+  const fuse = new Fuse(names, { threshold: 0.34, ignoreLocation: true });
 
-  // Names that hold every typed word keep the deadline order; near misses follow, best first.
+  // A keystroke changes one word, so the others' matches are kept. Only a word that no name holds is taken as misspelt.
+  const known = new Map<string, Set<Listing>>();
+  const matchesOf = (word: string): Set<Listing> => {
+    let matches = known.get(word);
+    if (!matches) {
+      const exact = listings.filter((_, index) => names[index].includes(word));
+      matches = new Set(exact.length > 0 ? exact : fuse.search(word).map(({ refIndex }) => listings[refIndex]));
+      known.set(word, matches);
+    }
+    return matches;
+  };
+
+  // The first word gives the order: by deadline where it is spelt right, and otherwise the nearest miss first.
   const find = (query: string): Listing[] => {
-    const words = query.split(' ');
-    const exact = listings.filter((_, index) => words.every((word) => names[index].includes(word)));
-    const near = fuse.search(query).map(({ refIndex }) => listings[refIndex]);
-    return [...new Set([...exact, ...near])];
+    const [first, ...others] = query.split(' ').map(matchesOf);
+    return [...first].filter((listing) => others.every((matches) => matches.has(listing)));
   };
 
   return (typed, filter) => {

@@ -65,7 +65,7 @@ export default function Foundations(): ReactElement {
     testID: 'directory',
     data: listings,
     // Each keystroke redraws the mounted rows, and the default keeps 21 screens of them.
-    windowSize: 5,
+    windowSize: 3,
     // Rows hold no state, and refilling them on a keystroke is cheaper than mounting new ones.
     keyExtractor: (_, index) => String(index),
     renderItem: ({ item }) => (
