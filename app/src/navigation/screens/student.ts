@@ -1,3 +1,4 @@
+import { DetailKeeper } from '@/components/application/DetailKeeper';
 import { ReminderKeeper } from '@/components/interview/ReminderKeeper';
 import type { Background, ScreenEntry } from '../entry';
 
@@ -25,4 +26,4 @@ export const studentScreens: ScreenEntry[] = [
   },
 ];
 
-export const studentBackground: Background[] = [ReminderKeeper];
+export const studentBackground: Background[] = [ReminderKeeper, DetailKeeper];
