@@ -72,7 +72,7 @@ export const useApplicationText = defineText('applications', {
     rejected: 'Başvurunuz bu dönem olumlu sonuçlanmadı.',
     withdrawn: 'Bu başvuruyu geri çektiniz.',
     staffNote: 'Vakfın notu',
-    timeline: 'Süreç',
+    timeline: 'Başvuru geçmişi',
     payments: 'Ödeme planı',
     noPayments: 'Vakıf henüz ödeme planı girmedi.',
     paid: 'Ödendi',

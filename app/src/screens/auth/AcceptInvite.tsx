@@ -12,14 +12,16 @@ import { useProfileText } from '@/i18n/profile';
 import { openAfterSwitch } from '@/navigation/links';
 import type { ScreenProps } from '@/navigation/types';
 import { api } from '@/services/api';
-import { startSession, useSession } from '@/stores/session';
+import { useSession } from '@/stores/session';
 import { AuthPage } from './AuthPage';
 import { NewAccountFields } from './NewAccountFields';
+import { useEntry } from './useEntry';
 
 function InviteForm({ token, invite }: { token: string; invite: InvitePreview }): ReactElement {
   const t = useAuthText();
-  const form = useForm('acceptInvite', { token, fullName: '', email: invite.email ?? '', password: '' }, async (body) =>
-    startSession(await api.acceptInvite({ body })),
+  const enter = useEntry();
+  const form = useForm('acceptInvite', { token, fullName: '', email: invite.email ?? '', password: '' }, (body) =>
+    enter(body, () => api.acceptInvite({ body })),
   );
   return (
     <>
@@ -30,7 +32,7 @@ function InviteForm({ token, invite }: { token: string; invite: InvitePreview })
   );
 }
 
-export default function AcceptInvite({ route }: ScreenProps<'AcceptInvite'>): ReactElement {
+export default function AcceptInvite({ route, navigation }: ScreenProps<'AcceptInvite'>): ReactElement {
   const t = useAuthText();
   const profileText = useProfileText();
   const { token } = route.params;
@@ -44,7 +46,10 @@ export default function AcceptInvite({ route }: ScreenProps<'AcceptInvite'>): Re
   return (
     <AuthPage back title={t('inviteTitle')} detail={detail}>
       {query.error?.status === 404 ? (
-        <Banner tone="danger" message={query.error.message} />
+        <>
+          <Banner tone="danger" message={query.error.message} />
+          {!user && <Button label={t('signIn')} onPress={() => navigation.popTo('SignIn')} />}
+        </>
       ) : user ? (
         <>
           <Banner message={t('signedInAs', { email: user.email })} />

@@ -1,68 +1,37 @@
 import { codeRules, limits } from '@scholarship/domain';
-import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { CodeField } from '@/components/code/CodeField';
+import { ResendButton } from '@/components/code/ResendButton';
 import { FormFailure } from '@/components/shell/FormFailure';
 import { inputKinds } from '@/components/shell/inputKinds';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
-import { toast } from '@/components/ui/overlays';
-import { fonts } from '@/constants/theme';
-import { useAction } from '@/hooks/useAction';
 import { useForm } from '@/hooks/useForm';
 import { useAuthText } from '@/i18n/auth';
 import { api } from '@/services/api';
-import { startSession } from '@/stores/session';
+import { serverNow } from '@/services/clock';
 import { AuthPage } from './AuthPage';
+import { useEntry } from './useEntry';
 
-function ResendButton({ email }: { email: string }): ReactElement {
-  const t = useAuthText();
-  const [sentAt, setSentAt] = useState(Date.now);
-  const [now, setNow] = useState(sentAt);
-  const wait = codeRules.resendSeconds - Math.floor(Math.max(0, now - sentAt) / 1000);
-
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, []);
-
-  const resend = useAction(
-    async () => {
-      await api.requestReset({ body: { email } });
-      setSentAt(Date.now());
-      toast(t('resent'));
-    },
-    { onError: ({ message }) => toast(message, 'danger') },
-  );
-
-  return (
-    <Button
-      variant="text"
-      label={wait > 0 ? t('resendIn', { count: wait }) : t('resend')}
-      disabled={wait > 0}
-      busy={resend.busy}
-      onPress={() => void resend.run()}
-    />
-  );
-}
+const nextResendAt = (): number => serverNow().getTime() + codeRules.resendSeconds * 1000;
 
 function NewPassword({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
   const t = useAuthText();
   const [needsId, setNeedsId] = useState(false);
-  const form = useForm('confirmReset', { email, code: '', password: '', nationalId: '' }, async (body) => {
-    await api.confirmReset({ body });
-    await startSession(await api.signIn({ body: { email, password: body.password } }));
-  });
+  const [resendAt, setResendAt] = useState(nextResendAt);
+  const enter = useEntry();
+  const form = useForm('confirmReset', { email, code: '', password: '', nationalId: '' }, (body) =>
+    enter(body, async () => {
+      await api.confirmReset({ body });
+      return api.signIn({ body: { email, password: body.password } });
+    }),
+  );
+  const resend = (): Promise<void> => api.requestReset({ body: { email } }).then(() => setResendAt(nextResendAt()));
   if (!needsId && form.field('nationalId').error) setNeedsId(true);
 
   return (
     <AuthPage back={onBack} title={t('resetTitle')} detail={t('codeSent', { email, count: codeRules.validMinutes })}>
-      <Field
-        label={t('code')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        inputStyle={styles.code}
-        {...form.field('code')}
-      />
+      <CodeField {...form.field('code')} />
       <Field
         label={t('newPassword')}
         hint={t('passwordHint', { count: limits.passwordLength })}
@@ -80,7 +49,7 @@ function NewPassword({ email, onBack }: { email: string; onBack: () => void }): 
       )}
       <FormFailure message={form.message} />
       <Button label={t('setPassword')} busy={form.busy} onPress={form.submit} />
-      <ResendButton email={email} />
+      <ResendButton resendAt={resendAt} onResend={resend} />
     </AuthPage>
   );
 }
@@ -102,7 +71,3 @@ export default function ResetPassword(): ReactElement {
     </AuthPage>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { textAlign: 'center', fontFamily: fonts.bold, fontSize: 22, letterSpacing: 8 },
-});

@@ -3,14 +3,15 @@ import { Button } from '@/components/ui/Button';
 import { useForm } from '@/hooks/useForm';
 import { useAuthText } from '@/i18n/auth';
 import { api } from '@/services/api';
-import { startSession } from '@/stores/session';
 import { AuthPage } from './AuthPage';
 import { NewAccountFields } from './NewAccountFields';
+import { useEntry } from './useEntry';
 
 export default function SignUp(): ReactElement {
   const t = useAuthText();
-  const form = useForm('signUp', { fullName: '', email: '', password: '' }, async (body) =>
-    startSession(await api.signUp({ body })),
+  const enter = useEntry();
+  const form = useForm('signUp', { fullName: '', email: '', password: '' }, (body) =>
+    enter(body, () => api.signUp({ body })),
   );
   return (
     <AuthPage back title={t('signUpTitle')} detail={t('signUpDetail')}>

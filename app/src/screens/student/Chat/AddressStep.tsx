@@ -1,6 +1,7 @@
 import type { SentCode } from '@scholarship/domain';
 import type { ReactElement } from 'react';
-import { Banner } from '@/components/ui/Banner';
+import { FormFailure } from '@/components/shell/FormFailure';
+import { inputKinds } from '@/components/shell/inputKinds';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
@@ -23,14 +24,11 @@ export function AddressStep({ onSent, onSkip }: AddressStepProps): ReactElement 
       <Field
         label={t('eduEmail')}
         hint={t('eduEmailHint')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...inputKinds.email}
         returnKeyType="send"
         {...form.field('eduEmail')}
       />
-      {form.message && <Banner tone="danger" message={form.message} />}
+      <FormFailure message={form.message} />
       <Button label={t('sendCode')} busy={form.busy} onPress={form.submit} />
       <Button label={t('notNow')} variant="text" onPress={onSkip} />
     </>

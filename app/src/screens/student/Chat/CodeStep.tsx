@@ -1,15 +1,14 @@
 import { codeRules, type ChatMember, type SentCode } from '@scholarship/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Banner } from '@/components/ui/Banner';
+import { CodeField } from '@/components/code/CodeField';
+import { ResendButton } from '@/components/code/ResendButton';
+import { FormFailure } from '@/components/shell/FormFailure';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { useAction } from '@/hooks/useAction';
 import { useForm } from '@/hooks/useForm';
 import { useChatText } from '@/i18n/chat';
 import { api } from '@/services/api';
-import { useCountdown } from './useCountdown';
 
 interface CodeStepProps {
   sent: SentCode;
@@ -20,23 +19,14 @@ interface CodeStepProps {
 
 export function CodeStep({ sent, onSent, onJoined, onOtherAddress }: CodeStepProps): ReactElement {
   const t = useChatText();
-  const seconds = useCountdown(sent.resendAt);
   const form = useForm('confirmVerification', { code: '', nickname: '' }, (body) =>
     api.confirmVerification({ body }).then(onJoined),
   );
-  const resend = useAction(() => api.startVerification({ body: { eduEmail: sent.eduEmail } }).then(onSent));
-  const failure = resend.error?.message ?? form.message;
   return (
     <>
       <Text variant="heading">{t('codeTitle')}</Text>
       <Text color="secondary">{t('codeSent', { email: sent.eduEmail, minutes: codeRules.validMinutes })}</Text>
-      <Field
-        label={t('code')}
-        {...form.field('code')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        inputStyle={styles.code}
-      />
+      <CodeField {...form.field('code')} />
       <Field
         label={t('nickname')}
         hint={t('nicknameHint')}
@@ -44,18 +34,13 @@ export function CodeStep({ sent, onSent, onJoined, onOtherAddress }: CodeStepPro
         autoCorrect={false}
         returnKeyType="done"
       />
-      {failure && <Banner tone="danger" message={failure} />}
+      <FormFailure message={form.message} />
       <Button label={t('join')} busy={form.busy} onPress={form.submit} />
-      <Button
-        label={seconds ? t('resendIn', { seconds }) : t('resend')}
-        variant="secondary"
-        disabled={seconds > 0}
-        busy={resend.busy}
-        onPress={() => void resend.run()}
+      <ResendButton
+        resendAt={sent.resendAt}
+        onResend={() => api.startVerification({ body: { eduEmail: sent.eduEmail } }).then(onSent)}
       />
       <Button label={t('otherAddress')} variant="text" onPress={onOtherAddress} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ code: { fontSize: 22, letterSpacing: 8, textAlign: 'center' } });

@@ -1,6 +1,6 @@
 import { fields, faultsOf } from '@scholarship/domain';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { inputText } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -11,6 +11,9 @@ import { randomId } from '@/services/randomId';
 import { socket } from '@/services/socket';
 
 const answerMs = 10_000;
+// A phone's input starts at one line and grows with its text. A browser's has to be told both.
+const oneRow = Platform.select({ web: 1 });
+const growing = Platform.select<object>({ web: { fieldSizing: 'content' } });
 
 /** The text stays in the box until the server has it. Sending the same text again reuses its id, so it is stored once. */
 export function Composer({ roomId }: { roomId: string }): ReactElement {
@@ -66,10 +69,11 @@ export function Composer({ roomId }: { roomId: string }): ReactElement {
           placeholder={t('message')}
           placeholderTextColor={colors.muted}
           multiline
+          numberOfLines={oneRow}
           value={text}
           onChangeText={setText}
           maxFontSizeMultiplier={2}
-          style={[inputText, styles.input]}
+          style={[inputText, styles.input, growing]}
         />
         <IconButton
           icon="arrow-up"
