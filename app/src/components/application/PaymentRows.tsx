@@ -19,13 +19,11 @@ export function PaymentRows({ payments }: { payments: PaymentInstallment[] }): R
       <View role="list">
         {payments.map(({ month, amount, state }) => (
           <View key={month} role="listitem" style={styles.row}>
-            <Text style={styles.month}>{formatMonth(month, language)}</Text>
-            <Text bold style={styles.amount}>
-              {formatAmount(amount, language)}
-            </Text>
-            <View style={styles.state}>
-              <Badge label={t(state)} tone={state === 'paid' ? 'success' : 'warning'} />
+            <View style={styles.words}>
+              <Text variant="detail">{formatMonth(month, language)}</Text>
+              <Text bold>{formatAmount(amount, language)}</Text>
             </View>
+            <Badge label={t(state)} tone={state === 'paid' ? 'success' : 'warning'} />
           </View>
         ))}
       </View>
@@ -40,13 +38,12 @@ const styles = StyleSheet.create({
   schedule: { gap: space.md },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.sm,
-    paddingVertical: space.md,
+    paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  month: { flex: 1 },
-  amount: { fontVariant: ['tabular-nums'] },
-  state: { minWidth: 84, flexDirection: 'row', justifyContent: 'flex-end' },
+  words: { flexGrow: 1 },
 });

@@ -66,6 +66,11 @@ export function PeriodCard({ period, now, answers, status, action }: Props): Rea
           </View>
           <Fact label={t('opens')} value={formatDay(period.opensAt, language)} />
           <Fact label={t('deadline')} value={describeDeadline(period, now, language)} />
+        </>
+      )}
+      {action}
+      {state !== 'closed' && (
+        <>
           <PeriodHintList hints={period.hints} answers={answers} />
           <View style={iconListStyle}>
             <Text variant="overline">{t('documents')}</Text>
@@ -81,7 +86,6 @@ export function PeriodCard({ period, now, answers, status, action }: Props): Rea
           </View>
         </>
       )}
-      {action}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
-import { formatInstant, type Notice, type NoticeKind } from '@scholarship/domain';
+import { formatInstant, type Notice } from '@scholarship/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,6 +11,7 @@ import { toast } from '@/components/ui/overlays';
 import { QueryState } from '@/components/ui/QueryState';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useCommonText } from '@/i18n/common';
@@ -18,10 +20,8 @@ import { useShellText } from '@/i18n/shell';
 import { openNotice } from '@/navigation/openNotice';
 import type { ScreenProps } from '@/navigation/types';
 import { markRead } from '@/services/notices';
-import { StyleSheet, View } from 'react-native';
-import { space } from '@/constants/theme';
 
-const icons: Record<NoticeKind, IconName> = {
+const icons = {
   status: 'flag-outline',
   note: 'chatbox-ellipses-outline',
   interview_set: 'calendar-outline',
@@ -29,11 +29,12 @@ const icons: Record<NoticeKind, IconName> = {
   interview_cancelled: 'close-circle-outline',
   interview_reminder: 'alarm-outline',
   document_requested: 'document-attach-outline',
+  document_request_withdrawn: 'document-outline',
   period_opened: 'school-outline',
   deadline_near: 'hourglass-outline',
   deadline_moved: 'hourglass-outline',
   announcement: 'megaphone-outline',
-};
+} satisfies Record<string, IconName>;
 
 function NoticeRow({ notice }: { notice: Notice }): ReactElement {
   const t = useShellText();

@@ -1,6 +1,6 @@
 import type { NotificationSettings, User } from '@scholarship/domain';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { toast } from '@/components/ui/overlays';
 import { Section } from '@/components/ui/Section';
@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useProfileText } from '@/i18n/profile';
 import { api } from '@/services/api';
 import { onForeground } from '@/services/foreground';
-import { alertsBlocked } from '@/services/push/alerts';
+import { alertsBlocked, turnOnAlerts } from '@/services/push/alerts';
 import { updateUser } from '@/stores/session';
 
 type Setting = keyof NotificationSettings;
@@ -49,7 +49,10 @@ export function NotificationSection({ user }: { user: User }): ReactElement {
         <Banner
           tone="warning"
           message={t('alertsOff')}
-          action={{ label: t('openSettings'), onPress: () => void Linking.openSettings() }}
+          action={{
+            label: t('turnOn'),
+            onPress: () => void turnOnAlerts().then(alertsBlocked).then(setBlocked, console.warn),
+          }}
         />
       )}
       <View>

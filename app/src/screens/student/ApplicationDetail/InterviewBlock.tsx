@@ -15,6 +15,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { toast } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
 import { colors, space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
@@ -51,7 +52,9 @@ interface Props {
 export function InterviewBlock({ interview, phone, now }: Props): ReactElement {
   const t = useInterviewText();
   const language = useLanguage();
-  const calendar = useAction(() => addToCalendar(interview.applicationId));
+  const calendar = useAction(() => addToCalendar(interview.applicationId), {
+    onError: ({ message }) => toast(message, 'danger'),
+  });
   const { startsAt, place, address, meetingUrl, previousStartsAt, previousPlace } = interview;
   const ahead = now < epochMs(startsAt);
   const zone = zoneNote(startsAt, language);
@@ -84,7 +87,6 @@ export function InterviewBlock({ interview, phone, now }: Props): ReactElement {
         />
       )}
       {ahead && action('calendar-outline', t('addToCalendar'), () => calendar.run(), calendar.busy)}
-      {calendar.error && <Banner tone="danger" message={calendar.error.message} />}
 
       <Part icon={destination ? 'location-outline' : 'videocam-outline'} label={t('place')}>
         <Text variant="rowTitle" selectable>

@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
+import { toast } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
@@ -12,38 +13,44 @@ import { useOnline } from '@/hooks/useOnline';
 import { useCommonText } from '@/i18n/common';
 import { useInterviewText } from '@/i18n/interview';
 import { api } from '@/services/api';
-import { invalidate } from '@/stores/cache';
+import { invalidate, readCached, setCached } from '@/stores/cache';
+
+/** Shows the saved reply without waiting for a second request. */
+function showInterview(interview: Interview): void {
+  const input = { params: { id: interview.applicationId } };
+  const detail = readCached('getApplication', input);
+  if (detail) setCached('getApplication', input, { ...detail, interview });
+}
 
 export function InterviewReply({ interview }: { interview: Interview }): ReactElement {
   const t = useInterviewText();
   const common = useCommonText();
   const online = useOnline();
-  // The interview as it stood when the dialog opened, so that a move meanwhile is not declined unseen.
-  const [declining, setDeclining] = useState<Interview | null>(null);
+  const { applicationId: id, reply, replyReason, sequence } = interview;
+  // The dialog belongs to one version of the interview, so a move closes it and the new time is not declined unseen.
+  const [declinedSequence, setDeclinedSequence] = useState<number>();
+  const declining = declinedSequence === sequence;
   const [reason, setReason] = useState('');
-  const { applicationId: id, reply, replyReason } = interview;
 
-  const send = useAction(async (answer: Reply) => {
-    const body = {
-      reply: answer,
-      reason: answer === 'declined' ? reason : '',
-      sequence: (declining ?? interview).sequence,
-    };
-    // A refusal may mean that the interview moved, so the screen is refreshed either way.
-    await api
-      .replyToInterview({ params: { id }, body })
-      .finally(() => invalidate('getApplication', 'listApplications'));
-    setDeclining(null);
-  });
-  const reasonProblem = send.problems.reason;
-  const failure = send.error && !reasonProblem && <Banner tone="danger" message={send.error.message} />;
+  const send = useAction(
+    async (answer: Reply) => {
+      const body = { reply: answer, reason: answer === 'declined' ? reason : '', sequence };
+      try {
+        showInterview(await api.replyToInterview({ params: { id }, body }));
+        setDeclinedSequence(undefined);
+      } finally {
+        // After a failure too: the interview may have moved, or only the reply was lost.
+        invalidate('getApplication', 'listApplications');
+      }
+    },
+    { onError: ({ message, problems }) => problems.length === 0 && toast(message, 'danger') },
+  );
 
   return (
     <View style={styles.reply}>
       {reply === 'attending' && <Banner tone="success" message={t('attending')} />}
       {reply === 'declined' && <Banner tone="warning" title={t('declined')} message={replyReason} />}
       {!reply && <Text variant="rowTitle">{t('question')}</Text>}
-      {!declining && failure}
       <View style={styles.choices}>
         {reply !== 'attending' && (
           <Button
@@ -60,28 +67,27 @@ export function InterviewReply({ interview }: { interview: Interview }): ReactEl
             label={t('decline')}
             variant="secondary"
             disabled={!online}
-            onPress={() => setDeclining(interview)}
+            onPress={() => setDeclinedSequence(sequence)}
             style={styles.choice}
           />
         )}
       </View>
       {!online && <Text variant="caption">{common('noConnection')}</Text>}
       <Dialog
-        visible={declining !== null}
+        visible={declining}
         title={t('declineTitle')}
-        onClose={() => setDeclining(null)}
+        onClose={() => setDeclinedSequence(undefined)}
         footer={<Button label={t('send')} busy={send.busy} onPress={() => send.run('declined')} />}
       >
         <Field
           multiline
           label={t('reason')}
           hint={t('reasonHint')}
-          error={reasonProblem}
+          error={send.problems.reason}
           maxLength={limits.longText}
           value={reason}
           onChangeText={setReason}
         />
-        {failure}
       </Dialog>
     </View>
   );

@@ -33,7 +33,9 @@ export function Overview({ application }: { application: KnownApplication }): Re
         )}
       </View>
       <View>
-        <Text>{t(status)}</Text>
+        <Text role="status" aria-live="polite">
+          {t(status)}
+        </Text>
         {submittedAt && (
           <Text variant="caption">{t('submittedOn', { day: formatInstant(submittedAt, language) })}</Text>
         )}

@@ -25,6 +25,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { fresher } from './fresher';
 import { InterviewBlock } from './InterviewBlock';
 import { Overview } from './Overview';
+import { useNoticesSeen } from './useNoticesSeen';
 import { WithdrawButton } from './WithdrawButton';
 
 function Cancellation({ events }: { events: ApplicationEvent[] }): ReactElement {
@@ -43,6 +44,7 @@ export default function ApplicationDetail({ route, navigation }: ScreenProps<'Ap
   const own = useOwnApplications().data?.items ?? [];
   const listed = own.find((candidate) => candidate.id === id);
   const application = fresher(query.data, listed);
+  useNoticesSeen(id, !!query.data && !query.error);
 
   return (
     <Screen back title={t('application')} onRefresh={query.refresh}>

@@ -2,6 +2,7 @@ import type { FoundationPage } from '@scholarship/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { toast } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useFoundationText } from '@/i18n/foundations';
@@ -11,11 +12,14 @@ import { invalidate, setCached } from '@/stores/cache';
 export function FollowButton({ foundation }: { foundation: FoundationPage }): ReactElement {
   const t = useFoundationText();
   const { id, following } = foundation;
-  const toggle = useAction(async () => {
-    await api[following ? 'unfollowFoundation' : 'followFoundation']({ params: { id } });
-    setCached('getFoundation', { params: { id } }, { ...foundation, following: !following });
-    invalidate('getDirectory', 'getFoundation');
-  });
+  const toggle = useAction(
+    async () => {
+      await api[following ? 'unfollowFoundation' : 'followFoundation']({ params: { id } });
+      setCached('getFoundation', { params: { id } }, { ...foundation, following: !following });
+      invalidate('getDirectory', 'getFoundation');
+    },
+    { onError: ({ message }) => toast(message, 'danger') },
+  );
   return (
     <>
       <View>
@@ -28,8 +32,8 @@ export function FollowButton({ foundation }: { foundation: FoundationPage }): Re
           onPress={() => toggle.run()}
         />
       </View>
-      <Text variant="caption" center color={toggle.error ? 'danger' : undefined} aria-live="polite">
-        {toggle.error?.message ?? t(following ? 'followingHint' : 'followHint')}
+      <Text variant="caption" center aria-live="polite">
+        {t(following ? 'followingHint' : 'followHint')}
       </Text>
     </>
   );

@@ -20,7 +20,7 @@ type ListedPeriod = DirectoryEntry['periods'][number];
 export interface Listing {
   foundation: DirectoryEntry;
   state: PeriodState;
-  /** The open period that closes first, or else the next to open. */
+  /** The open period that closes first, or else the next to open. One that anyone may apply to goes before a renewal. */
   period?: ListedPeriod;
   matches: Record<DirectoryFilter, boolean>;
 }
@@ -28,10 +28,12 @@ export interface Listing {
 const byText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
 
 function toListing(foundation: DirectoryEntry, now: Instant): Listing {
-  const inState = (state: PeriodState): ListedPeriod[] =>
-    foundation.periods.filter((period) => periodState(period, now) === state);
-  const [open] = inState('open').sort((a, b) => byText(a.closesAt, b.closesAt));
-  const [upcoming] = inState('upcoming').sort((a, b) => byText(a.opensAt, b.opensAt));
+  const first = (state: PeriodState, day: 'opensAt' | 'closesAt'): ListedPeriod | undefined =>
+    foundation.periods
+      .filter((period) => periodState(period, now) === state)
+      .sort((a, b) => Number(b.type === 'new') - Number(a.type === 'new') || byText(a[day], b[day]))[0];
+  const open = first('open', 'closesAt');
+  const upcoming = first('upcoming', 'opensAt');
   const period = open ?? upcoming;
   return {
     foundation,

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { istanbulDay, istanbulInstant } from '@scholarship/domain';
 import {
   useCallback,
-  useDeferredValue,
   useEffect,
   useMemo,
   useRef,
@@ -15,13 +14,13 @@ import { FilterChips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { QueryState } from '@/components/ui/QueryState';
-import { SearchField } from '@/components/ui/SearchField';
 import { useNow } from '@/hooks/useNow';
 import { useOwnApplications } from '@/hooks/useOwnApplications';
 import { useQuery } from '@/hooks/useQuery';
 import { useFoundationText } from '@/i18n/foundations';
 import { useStandings } from '../useStandings';
 import { directoryFilters, indexDirectory, statusAt, type DirectoryFilter, type Listing } from './directory';
+import { DirectorySearch } from './DirectorySearch';
 import { FoundationRow } from './FoundationRow';
 
 export default function Foundations(): ReactElement {
@@ -29,14 +28,14 @@ export default function Foundations(): ReactElement {
   const navigation = useNavigation();
   const query = useQuery('getDirectory');
   const standings = useStandings(useOwnApplications().data?.items);
-  const [typed, setTyped] = useState('');
+  const [searched, setSearched] = useState('');
+  const [timesCleared, setTimesCleared] = useState(0);
   const [filter, setFilter] = useState<DirectoryFilter>('all');
 
   // Periods change state only at midnight, so the index lasts the day.
   const today = istanbulInstant(istanbulDay(useNow())).getTime();
   const foundations = query.data?.items;
   const search = useMemo(() => indexDirectory(foundations ?? [], today), [foundations, today]);
-  const searched = useDeferredValue(typed);
   const listings = useMemo(() => search(searched, filter), [search, searched, filter]);
 
   const listRef = useRef<FlatList<Listing>>(null);
@@ -46,14 +45,15 @@ export default function Foundations(): ReactElement {
 
   const open = useCallback((id: string) => navigation.navigate('Foundation', { id }), [navigation]);
   const showAll = (): void => {
-    setTyped('');
+    setSearched('');
+    setTimesCleared(timesCleared + 1);
     setFilter('all');
   };
 
   const empty = foundations?.length ? (
     <EmptyState
       icon="search-outline"
-      title={t(filter === 'followed' && !typed ? 'noneFollowed' : 'noMatch')}
+      title={t(filter === 'followed' && !searched ? 'noneFollowed' : 'noMatch')}
       action={{ label: t('showAll'), onPress: showAll }}
     />
   ) : (
@@ -81,7 +81,7 @@ export default function Foundations(): ReactElement {
       onRefresh={query.refresh}
       header={
         <>
-          <SearchField value={typed} onChangeText={setTyped} placeholder={t('search')} />
+          <DirectorySearch key={timesCleared} onSearch={setSearched} />
           <FilterChips
             label={t('filter')}
             options={directoryFilters.map((value) => ({ value, label: t(value) }))}
