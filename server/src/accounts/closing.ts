@@ -21,7 +21,7 @@ async function assertNotLast(tx: Tx, user: StoredUser): Promise<void> {
   if (team.some(({ id }) => id !== user.id)) return;
   if (user.role === 'staff') {
     throw new Refusal(409, 'last_staff', {
-      tr: 'Vakfın son yetkilisinin hesabı kapatılamaz. Önce bir çalışma arkadaşınızı davet edin.',
+      tr: 'Vakfın son görevlisinin hesabı kapatılamaz. Önce bir çalışma arkadaşınızı davet edin.',
       en: 'A foundation keeps its last staff account. Invite a colleague first.',
     });
   }

@@ -72,7 +72,7 @@ export async function inviteFirstStaff(ctx: Context, tx: Db, invite: StaffInvite
   await tx.delete(invites).where(eq(invites.foundationId, invite.foundationId));
   if (await tx.$count(users, activeStaffOf(invite.foundationId))) {
     throw new Refusal(409, 'has_staff', {
-      tr: 'Bu vakfın yetkilisi var. Yeni yetkilileri yalnızca onlar davet edebilir.',
+      tr: 'Bu vakfın görevlisi var. Yeni görevlileri yalnızca onlar davet edebilir.',
       en: 'This foundation already has staff. Only they can invite colleagues.',
     });
   }
@@ -82,7 +82,7 @@ export async function inviteFirstStaff(ctx: Context, tx: Db, invite: StaffInvite
 const inviteInvalid = (): Refusal =>
   new Refusal(404, 'invite_invalid', {
     tr: 'Bu davet kullanılmış, geri alınmış ya da süresi dolmuş. Yeni bir davet isteyin.',
-    en: 'This invite was used, withdrawn or has expired. Ask for a new one.',
+    en: 'This invitation was used, withdrawn or has expired. Ask for a new one.',
   });
 
 async function findInvite(
@@ -111,7 +111,7 @@ export async function acceptInvite(
   const { email, fullName } = body;
   const { invite } = await findInvite(ctx, body.token);
   if (invite.email && invite.email !== email) {
-    const text = { tr: 'Davetin gönderildiği adresi yazın.', en: 'Use the address that the invite was sent to.' };
+    const text = { tr: 'Davetin gönderildiği adresi yazın.', en: 'Use the address that the invitation was sent to.' };
     throw invalid([{ field: 'email', text }]);
   }
   const passwordHash = await hashNewPassword(ctx, body.password, email);

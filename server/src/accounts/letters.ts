@@ -5,11 +5,11 @@ export type Letters = Record<Language, Omit<Letter, 'to'>>;
 
 export const inviteLetter = (foundationName: string, link: string): Letters => ({
   tr: {
-    subject: `${foundationName} için yetkili daveti`,
+    subject: `${foundationName} için görevli daveti`,
     text: `${foundationName} adına burs başvurularını incelemeye davet edildiniz. Hesabınızı şu bağlantıdan oluşturun:\n\n${link}\n\nBağlantı ${inviteDays} gün geçerlidir ve bir kez kullanılabilir.\n`,
   },
   en: {
-    subject: `Your invite to ${foundationName}`,
+    subject: `Your invitation to ${foundationName}`,
     text: `You are invited to review scholarship applications for ${foundationName}. Create your account here:\n\n${link}\n\nThe link works once, for ${inviteDays} days.\n`,
   },
 });
@@ -34,7 +34,7 @@ export const codeLetters = {
     },
     en: {
       subject: 'Your student chat code',
-      text: `Your code: ${code}\n\nIt is valid for ${validMinutes} minutes. If you did not ask for it, you can ignore this mail.\n`,
+      text: `Your code: ${code}\n\nIt is valid for ${validMinutes} minutes. If you did not ask for it, you can ignore this e-mail.\n`,
     },
   }),
 };

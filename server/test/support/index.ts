@@ -1,5 +1,6 @@
 import { afterAll, beforeAll } from '@jest/globals';
 import { sortKey, type Instant, type Role, type SignedIn } from '@scholarship/domain';
+import { openSocket, type TestSocket } from '@scholarship/testing/socket';
 import { createAccount } from '../../src/accounts/users';
 import type { Config } from '../../src/config';
 import type { Context } from '../../src/context';
@@ -10,12 +11,11 @@ import { startServer, type RunningServer } from '../../src/server';
 import { createClient, type Client } from './client';
 import { freshConfig, postgresUrl } from './config';
 import { readOutbox } from './mail';
-import { openSocket, type TestSocket } from './socket';
 
 export { createClient, type Answer, type Client } from './client';
 export { freshConfig, postgresUrl } from './config';
-export { eventually } from './eventually';
-export type { TestSocket } from './socket';
+export { eventually } from '@scholarship/testing/eventually';
+export { socketUrl, type TestSocket } from '@scholarship/testing/socket';
 
 export const password = 'yalnız test için';
 

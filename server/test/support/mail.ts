@@ -1,12 +1,12 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { eventually } from '@scholarship/testing/eventually';
 // @ts-expect-error mailparser ships no types
 import { simpleParser } from 'mailparser';
 import type { Context } from '../../src/context';
 import { mailQueue } from '../../src/db/schema/mail';
 import type { Letter } from '../../src/mail/queue';
 import { outboxDir } from '../../src/mail/transport';
-import { eventually } from './eventually';
 
 export async function parseMail(source: Buffer | NodeJS.ReadableStream): Promise<Letter> {
   const { to, subject, text } = await simpleParser(source);
