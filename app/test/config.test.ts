@@ -2,22 +2,42 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Platform } from 'react-native';
-import { dependencies } from '../package.json';
 
-const config = JSON.parse(
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'], {
-    cwd: join(__dirname, '..'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    encoding: 'utf8',
-  }),
-);
+const ask = (command: string, ...args: string[]) =>
+  JSON.parse(
+    execFileSync(process.execPath, [require.resolve(command), ...args, '--json'], {
+      cwd: join(__dirname, '..'),
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      encoding: 'utf8',
+    }),
+  );
+const autolinking = (command: string) => ask('expo/bin/autolinking', command, '--platform', 'android');
+
+const config = ask('expo/bin/cli', 'config', '--type', 'introspect');
 const { ios, android } = config._internal.modResults;
 
-function libraryPermissions(name: string): string[] {
-  const manifest = join(__dirname, '../../node_modules', name, 'android/src/main/AndroidManifest.xml');
-  const text = existsSync(manifest) ? readFileSync(manifest, 'utf8') : '';
-  return [...text.matchAll(/<uses-permission\s[^>]*?android:name="([^"]+)"/g)].map((match) => match[1]);
+/** Gradle fetches these at build time, so their manifests are not here to read. One permission stands for each. */
+const fetchedLibraries = {
+  'androidx.biometric': 'android.permission.USE_BIOMETRIC',
+  'com.android.installreferrer': 'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'com.google.firebase': 'com.google.android.c2dm.permission.RECEIVE',
+  'me.leolin:ShortcutBadger': 'android.permission.READ_APP_BADGE',
+};
+
+function libraryPermissions(folder: string): string[] {
+  const read = (file: string) => (existsSync(join(folder, file)) ? readFileSync(join(folder, file), 'utf8') : '');
+  const own = read('src/main/AndroidManifest.xml').matchAll(/<uses-permission\s[^>]*?android:name="([^"]+)"/g);
+  const fetched = Object.entries(fetchedLibraries).filter(([library]) => read('build.gradle').includes(library));
+  return [...own, ...fetched].map(([, permission]) => permission);
 }
+
+/** Every native library that a build links, also those that only another library depends on. */
+const linkedFolders = (): string[] => [
+  ...autolinking('resolve').modules.flatMap(({ projects }) => projects.map(({ sourceDir }) => sourceDir)),
+  ...Object.values<any>(autolinking('react-native-config').dependencies).map(
+    ({ platforms }) => platforms.android.sourceDir,
+  ),
+];
 
 if (Platform.OS === 'ios') {
   test('iOS asks for the camera alone, and says why in both languages', () => {
@@ -26,6 +46,13 @@ if (Platform.OS === 'ios') {
     ]);
     expect(config.locales.en.ios.NSCameraUsageDescription).toBe(ios.infoPlist.NSCameraUsageDescription);
     expect(config.locales.tr.ios.NSCameraUsageDescription).toMatch(/^Kamera/);
+  });
+
+  test('iOS allows plain HTTP on the local network alone', () => {
+    expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: true,
+    });
   });
 
   test('iOS has no remote push and no barcode scanner', () => {
@@ -40,7 +67,7 @@ if (Platform.OS === 'ios') {
     const removed = declared.filter((entry) => entry['tools:node'] === 'remove').map((entry) => entry['android:name']);
     const asked = new Set([
       ...declared.map((entry) => entry['android:name']),
-      ...Object.keys(dependencies).flatMap(libraryPermissions),
+      ...linkedFolders().flatMap(libraryPermissions),
     ]);
     expect(
       [...asked]
@@ -59,8 +86,9 @@ if (Platform.OS === 'ios') {
     expect(removed).toContain('com.google.android.gms.permission.AD_ID');
   });
 
-  test('Android makes no backups and is built without Google services or the barcode scanner', () => {
+  test('Android makes no backups, allows no plain HTTP, and is built without Google services or the barcode scanner', () => {
     expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+    expect(manifest.application[0].$['android:usesCleartextTraffic']).toBeUndefined();
     expect(config.android.googleServicesFile).toBeUndefined();
     expect(android.gradleProperties).toContainEqual(
       expect.objectContaining({ key: 'expo.camera.barcode-scanner-enabled', value: 'false' }),
