@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { readReply } from '@/services/api';
 import { observeServerTime, restoreClock, serverNow } from '@/services/clock';
 import { isOnline, noteAnswer, noteSilence, setOnline } from '@/services/connection';
-import { cacheKey, closeCache, invalidate, loadReply, readCached, setCached } from '@/stores/cache';
+import { cacheKey, closeCache, invalidate, invalidateAll, loadReply, readCached, setCached } from '@/stores/cache';
 import { eraseReplies, loadReplies, storeReply } from '@/stores/cacheStorage';
 import { useSession } from '@/stores/session';
 
@@ -23,6 +23,26 @@ test.each([
   overtake();
   await slow;
   expect(readCached('getMe')).toBe(expected);
+});
+
+test('across reconnections the latest load that has arrived is shown, in whatever order they arrive', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.shuffledSubarray([0, 1, 2, 3, 4], { minLength: 1 }), async (arrivals) => {
+      closeCache();
+      const loads = [0, 1, 2, 3, 4].map((number) => {
+        let arrive = () => {};
+        const reply = loadReply(cacheKey('getMe'), () => new Promise((resolve) => (arrive = () => resolve(number))));
+        invalidateAll();
+        return { arrive, reply };
+      });
+      for (const [index, number] of arrivals.entries()) {
+        loads[number].arrive();
+        await loads[number].reply;
+        expect(readCached('getMe')).toBe(Math.max(...arrivals.slice(0, index + 1)));
+      }
+    }),
+    { seed: 1 },
+  );
 });
 
 test('the stored cache leaves room for drafts, and keeps the newest reply', async () => {

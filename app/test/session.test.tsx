@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import { confirm } from '@/components/ui/overlays';
 import { container } from '@/navigation/container';
 import { api } from '@/services/api';
-import { readToken, writeToken } from '@/services/tokenStorage';
+import { readRetiredTokens, readToken, writeToken } from '@/services/tokenStorage';
 import { onSignOut } from '@/stores/session';
 import { launchApp, withStandIn } from './support/app';
 
@@ -79,6 +81,40 @@ test('sign-out warns about unsynced work, then leaves nothing of the user and en
   expect(await readToken()).toBeNull();
   await waitFor(() => expect(student.api.getMe()).rejects.toThrow());
   stop();
+});
+
+test('a sign-out without a connection reaches the server after a restart, and leaves the next user signed in', async () => {
+  const [first, second] = await Promise.all([standIn.student(), standIn.student()]);
+  await launchApp({ as: first, link: 'profile' });
+  await screen.findByText('You have not joined the chat');
+  await standIn.drop();
+  await press(/Sign out/);
+  await screen.findByLabelText('Password');
+  await waitFor(async () => expect(await stored()).not.toContain(first.user.id));
+  expect(await stored()).not.toContain(first.token);
+
+  await launchApp({ as: second });
+  await screen.findByText(/^Offline/);
+  expect(await readRetiredTokens()).toEqual([first.token]);
+  await standIn.reset();
+  await waitFor(async () => expect(await readRetiredTokens()).toEqual([]));
+  await expect(first.api.getMe()).rejects.toThrow();
+  expect((await act(() => api.getMe())).id).toBe(second.user.id);
+});
+
+test('a question left open when the session ends is not put to the next user', async () => {
+  const student = await standIn.student();
+  await launchApp({ as: student });
+  const answer = confirm({ title: 'Remove kimlik.pdf?', confirmLabel: 'Remove' });
+  await student.api.signOut();
+  expect(await answer).toBe(false);
+});
+
+test('the token can be read while the phone is locked, and stays out of its backups', async () => {
+  await writeToken('token');
+  expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith('session-token', 'token', {
+    keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
+  });
 });
 
 test('changing the password keeps this phone signed in', async () => {

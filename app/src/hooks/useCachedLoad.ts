@@ -29,7 +29,7 @@ export function useCachedLoad<Data>(
   const data = useCache((cache) => (enabled ? (cache.replies.get(key) as Data | undefined) : undefined));
   const version = useCache((cache) => versionOf(cache, name));
   const inView = useInView();
-  const [failure, setFailure] = useState<{ key: string; error: ApiError }>();
+  const [failure, setFailure] = useState<{ key: string; version: number; error: ApiError }>();
   const latestLoad = useRef(load);
   const attempts = useRef(0);
 
@@ -47,10 +47,10 @@ export function useCachedLoad<Data>(
         if (mine !== attempts.current) return;
         const error = toApiError(thrown);
         if (goneStatuses.includes(error.status)) putReply(key, undefined);
-        setFailure({ key, error });
+        setFailure({ key, version: versionOf(useCache.getState(), name), error });
       },
     );
-  }, [key]);
+  }, [key, name]);
 
   useEffect(() => {
     if (enabled && inView) void attempt();
@@ -63,5 +63,7 @@ export function useCachedLoad<Data>(
   }, [attempt, enabled]);
 
   const error = enabled && failure?.key === key ? failure.error : undefined;
-  return { data, error, loading: enabled && data === undefined && !error, refresh };
+  // Coming back online has started another attempt.
+  const outdated = error?.offline && failure?.version !== version;
+  return { data, error: outdated ? undefined : error, loading: enabled && data === undefined && !error, refresh };
 }

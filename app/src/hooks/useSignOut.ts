@@ -1,6 +1,6 @@
 import { confirm } from '@/components/ui/overlays';
 import { useProfileText } from '@/i18n/profile';
-import { api } from '@/services/api';
+import { retireToken } from '@/services/signOut';
 import { hasUnsyncedWork, useSession, wipeSession } from '@/stores/session';
 import { useAction, type Action } from './useAction';
 
@@ -8,8 +8,8 @@ import { useAction, type Action } from './useAction';
 export function useSignOut(beforeLeaving?: () => void): Action<[], void> {
   const t = useProfileText();
   return useAction(async () => {
-    const { user } = useSession.getState();
-    if (!user) return;
+    const { user, token } = useSession.getState();
+    if (!user || !token) return;
     const agreed =
       !(await hasUnsyncedWork(user.id)) ||
       (await confirm({
@@ -20,8 +20,7 @@ export function useSignOut(beforeLeaving?: () => void): Action<[], void> {
       }));
     if (!agreed) return;
     beforeLeaving?.();
-    // Offline too, the device forgets the user.
-    api.signOut().catch(() => undefined);
+    void retireToken(token);
     await wipeSession(user.id);
   });
 }

@@ -5,8 +5,14 @@ import { readLaunchLink } from '@/navigation/links';
 import { restoreClock } from '@/services/clock';
 import { onReconnect, watchConnection } from '@/services/connection';
 import { onForeground } from '@/services/foreground';
+import { revokeRetiredTokens } from '@/services/signOut';
 import { invalidateAll } from '@/stores/cache';
 import { restoreSession } from '@/stores/session';
+
+function catchUp(): void {
+  invalidateAll();
+  revokeRetiredTokens();
+}
 
 /** True once everything kept on the device has been read. None of it waits for the network. */
 export function useStartup(): boolean {
@@ -15,7 +21,8 @@ export function useStartup(): boolean {
 
   useEffect(() => {
     void Promise.allSettled([restoreClock(), restoreSession(), readLaunchLink()]).then(() => setRestored(true));
-    const stops = [watchConnection(), onReconnect(invalidateAll), onForeground(invalidateAll)];
+    revokeRetiredTokens();
+    const stops = [watchConnection(), onReconnect(catchUp), onForeground(catchUp)];
     return () => stops.forEach((stop) => stop());
   }, []);
 

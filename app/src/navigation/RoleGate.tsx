@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { User } from '@scholarship/domain';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, useEffect, useState, type ReactElement } from 'react';
+import { useOverlays } from '@/components/ui/overlays';
 import { StaffLook } from '@/components/ui/StaffLook';
 import { colors } from '@/constants/theme';
 import { useAccountSync } from '@/hooks/useAccountSync';
@@ -36,6 +37,8 @@ function Visit({ user, pushChannel }: Props & { user: User | null }): ReactEleme
   const [ready, setReady] = useState(false);
   const Look = audience === 'staff' || audience === 'moderator' ? StaffLook : Fragment;
   useAccountSync();
+  // A question that was put to this user is not for the next one to read or answer.
+  useEffect(() => () => useOverlays.getState().question?.answer(false), []);
 
   return (
     <NavigationContainer

@@ -11,20 +11,24 @@ import { pathOf } from './pathOf';
 
 export { ApiError, apiUrl, pathOf };
 
-const readTimeoutMs = 20_000;
-const writeTimeoutMs = 60_000;
+/** Giving up on these loses nothing, since sending them again is safe, and a hung save would hold Submit back. */
+const repeatableWrites: RouteName[] = ['createApplication', 'saveDraft', 'submitApplication'];
+const shortWaitMs = 20_000;
+const longWaitMs = 60_000;
 const proxyFailures = [502, 503, 504];
 
-export function requestHeaders(): Record<string, string> {
-  const { token } = useSession.getState();
+export function requestHeaders(token = useSession.getState().token): Record<string, string> {
   return { 'Accept-Language': currentLanguage(), ...(token && { Authorization: `Bearer ${token}` }) };
 }
 
 /** The error for a request that got no answer. It also marks the app as offline. */
-export function noConnection(): ApiError {
-  noteSilence();
+function noConnection(sentAt?: number): ApiError {
+  noteSilence(sentAt);
   return new ApiError(0, { code: 'no_connection', message: useCommonText.t('noConnection') });
 }
+
+const unexpected = (status: number): ApiError =>
+  new ApiError(status, { code: 'unexpected', message: useNetworkText.t('unexpected') });
 
 function parseJson(text: string): unknown {
   try {
@@ -48,29 +52,41 @@ export function readReply<Reply>(status: number, text: string, sentHeaders = req
   if (status === 401 && sentHeaders.Authorization === requestHeaders().Authorization) expireSession();
   if (refusal?.code && refusal.message) throw new ApiError(status, refusal as RefusalReply);
   if (status === 413) throw new ApiError(status, { code: 'too_large', message: useNetworkText.t('tooLarge') });
-  throw new ApiError(status, { code: 'unexpected', message: useNetworkText.t('unexpected') });
+  throw unexpected(status);
 }
 
-export async function request<Name extends RouteName>(name: Name, input?: RouteInput<Name>): Promise<RouteReply<Name>> {
+export async function request<Name extends RouteName>(
+  name: Name,
+  input?: RouteInput<Name>,
+  token?: string,
+): Promise<RouteReply<Name>> {
   const { method } = routes[name];
   const body = (input as { body?: unknown } | undefined)?.body;
-  const headers = { ...requestHeaders(), ...(body !== undefined && { 'Content-Type': 'application/json' }) };
+  const headers = { ...requestHeaders(token), ...(body !== undefined && { 'Content-Type': 'application/json' }) };
   const url = apiUrl + pathOf(name, input);
-  const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), method === 'GET' ? readTimeoutMs : writeTimeoutMs);
+  const sender = useSession.getState().user;
   const sentAt = Date.now();
+  const abort = new AbortController();
+  const giveUp = (): void => abort.abort();
+  let timer = setTimeout(giveUp, method === 'GET' || repeatableWrites.includes(name) ? shortWaitMs : longWaitMs);
 
   let response: Response;
   let text: string;
   try {
     response = await fetch(url, { method, headers, body: JSON.stringify(body), signal: abort.signal });
     observeServerTime(Number(response.headers.get('X-Server-Time')), sentAt);
+    // The server is there, and a long reply needs time on a slow line.
+    clearTimeout(timer);
+    timer = setTimeout(giveUp, longWaitMs);
     text = await response.text();
   } catch {
-    throw noConnection();
+    throw noConnection(sentAt);
   } finally {
     clearTimeout(timer);
   }
+  // Whatever waited for this reply would put it on the next user's screens.
+  const { user } = useSession.getState();
+  if (sender && user && user.id !== sender.id) throw unexpected(0);
   return readReply(response.status, text, headers);
 }
 

@@ -3,9 +3,10 @@ import { routes } from '@scholarship/domain';
 import { create } from 'zustand';
 import { apiUrl } from './apiUrl';
 import { backoffMs } from './backoff';
+import { onForeground } from './foreground';
 
 const healthUrl = (): string => apiUrl + routes.health.path;
-const probeTimeoutMs = 5000;
+const probeTimeoutMs = 20_000;
 const holdStepMs = 500;
 const longestHoldMs = 3000;
 
@@ -21,8 +22,9 @@ export function setOnline(online: boolean): void {
 const relapse = { count: 0, recoveredAt: 0, offlineUntil: 0 };
 
 /** Coming online reloads every screen. One route that always fails would make that a loop, so each relapse waits longer. */
-export function noteSilence(): void {
-  if (!isOnline()) return;
+export function noteSilence(sentAt = Date.now()): void {
+  // A request that hung through an outage says nothing about the connection that followed it.
+  if (!isOnline() || sentAt < relapse.recoveredAt) return;
   relapse.count = Date.now() - relapse.recoveredAt < longestHoldMs ? relapse.count + 1 : 0;
   relapse.offlineUntil = Date.now() + Math.min(relapse.count * holdStepMs, longestHoldMs);
   setOnline(false);
@@ -54,15 +56,16 @@ async function serverAnswers(): Promise<boolean> {
 /** Follows the device's network and, while offline, asks the server until it answers. */
 export function watchConnection(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let stopped = false;
 
-  const probe = async (attempt: number): Promise<void> => {
-    if (await serverAnswers()) noteAnswer();
-    if (!stopped && !isOnline()) probeLater(attempt + 1);
+  // Probes overlap, so that a slow line gets time to answer and a hung probe delays no other.
+  const probe = (attempt: number): void => {
+    if (isOnline()) return;
+    probeLater(attempt + 1);
+    void serverAnswers().then((answers) => answers && noteAnswer());
   };
   const probeLater = (attempt: number): void => {
     clearTimeout(timer);
-    timer = setTimeout(() => void probe(attempt), backoffMs(attempt));
+    timer = setTimeout(() => probe(attempt), backoffMs(attempt));
   };
 
   const stopStore = useConnection.subscribe(({ online }) => (online ? clearTimeout(timer) : probeLater(0)));
@@ -72,13 +75,14 @@ export function watchConnection(): () => void {
   NetInfo.configure({ reachabilityUrl: healthUrl(), reachabilityShouldRun: () => false });
   const stopNetwork = NetInfo.addEventListener(({ isConnected }) => {
     if (isConnected === false) setOnline(false);
-    else if (!isOnline()) void probe(0);
+    else probe(0);
   });
+  const stopForeground = onForeground(() => probe(0));
 
   return () => {
-    stopped = true;
     clearTimeout(timer);
     stopStore();
     stopNetwork();
+    stopForeground();
   };
 }

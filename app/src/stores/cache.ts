@@ -16,15 +16,23 @@ export const useCache = create<Cache>(() => ({ replies: new Map(), versions: {} 
 
 /** Set for students only: what staff read about applicants never reaches the disk. */
 let storedFor: string | null = null;
-const loads = new Map<string, Promise<unknown>>();
+
+interface Load {
+  key: string;
+  reply: Promise<unknown>;
+  /** False once its reply may be out of date, so that the next reader starts another. */
+  shared: boolean;
+}
+
+/** The loads under way whose replies are still wanted, oldest first. */
+let loads: Load[] = [];
 
 export const cacheKey = <Name extends RouteName>(name: Name, input?: RouteInput<Name>): string =>
   `${name} ${pathOf(name, input)}`;
 
 export const versionOf = ({ versions }: Cache, name: RouteName): number => (versions[name] ?? 0) + (versions.all ?? 0);
 
-export function putReply(key: string, data: unknown): void {
-  loads.delete(key);
+function keep(key: string, data: unknown): void {
   const replies = new Map(useCache.getState().replies);
   replies.delete(key);
   if (data !== undefined) replies.set(key, data);
@@ -33,20 +41,28 @@ export function putReply(key: string, data: unknown): void {
   if (storedFor) storeReply(storedFor, key, data).catch(console.warn);
 }
 
-/** Readers of one key share a load. One that a write, an invalidation or a sign-out overtook is not stored. */
-export function loadReply<Reply>(key: string, load: () => Promise<Reply>): Promise<Reply> {
-  const running = loads.get(key);
-  if (running) return running as Promise<Reply>;
-  const started: Promise<Reply> = load()
+export function putReply(key: string, data: unknown): void {
+  loads = loads.filter((load) => load.key !== key);
+  keep(key, data);
+}
+
+/** Readers of one key share a load. One that a write, a later load or a sign-out overtook is not kept. */
+export function loadReply<Reply>(key: string, fetchReply: () => Promise<Reply>): Promise<Reply> {
+  const running = loads.find((load) => load.key === key && load.shared);
+  if (running) return running.reply as Promise<Reply>;
+  const reply: Promise<Reply> = fetchReply()
     .then((data) => {
-      if (loads.get(key) === started) putReply(key, data);
+      const place = loads.findIndex((load) => load.reply === reply);
+      if (place < 0) return data;
+      loads = loads.filter((load, index) => load.key !== key || index > place);
+      keep(key, data);
       return data;
     })
     .finally(() => {
-      if (loads.get(key) === started) loads.delete(key);
+      loads = loads.filter((load) => load.reply !== reply);
     });
-  loads.set(key, started);
-  return started;
+  loads.push({ key, reply, shared: true });
+  return reply;
 }
 
 export const readCached = <Name extends RouteName>(
@@ -71,18 +87,19 @@ function raise(names: (RouteName | 'all')[]): void {
 
 /** Screens in view that show these routes load them again, and keep their data meanwhile. */
 export function invalidate(...names: RouteName[]): void {
-  for (const key of loads.keys()) if (names.some((name) => key.startsWith(`${name} `))) loads.delete(key);
+  loads = loads.filter(({ key }) => !names.some((name) => key.startsWith(`${name} `)));
   raise(names);
 }
 
+/** Replies under way are still shown. On a line that keeps dropping, they may be the only ones that arrive. */
 export function invalidateAll(): void {
-  loads.clear();
+  for (const load of loads) load.shared = false;
   raise(['all']);
 }
 
 export function closeCache(): void {
   storedFor = null;
-  loads.clear();
+  loads = [];
   useCache.setState({ replies: new Map() });
 }
 

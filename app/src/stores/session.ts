@@ -73,11 +73,14 @@ export function updateUser(user: User): void {
 }
 
 export function expireSession(): void {
-  const { user } = useSession.getState();
+  const { user, token } = useSession.getState();
   if (!user || renewing) return;
   useSession.setState({ user: null, token: null, expired: user });
   closeCache();
-  void forget();
+  // Another tab of a browser may have stored a newer session.
+  readToken()
+    .then((stored) => stored === token && forget())
+    .catch(console.warn);
 }
 
 /** Leaves nothing of the user on the device. */

@@ -7,6 +7,10 @@ configure({ asyncUtilTimeout: 30_000 });
 // Replies come over a real network, at moments that no act() can enclose.
 beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 
+// Node has these and Hermes does not, so code that leans on one must fail here too.
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale', 'Segmenter'])
+  Reflect.deleteProperty(Intl, name);
+
 class AppWebSocket extends NodeWebSocket {
   constructor(...args: ConstructorParameters<typeof NodeWebSocket>) {
     super(...args);
@@ -54,6 +58,7 @@ jest.mock('expo-linking', () => ({ createURL: (path: string) => `scholarship:/${
 jest.mock('expo-secure-store', () => {
   const keychain = new Map<string, string>();
   return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
     getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
     setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
     deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),

@@ -2,6 +2,9 @@ import type { LocalFile, Transfer, TransferReply } from './localFile';
 
 export const filesOutliveTheApp: boolean = false;
 
+/** As long as a phone's own uploader waits. A browser would wait for ever. */
+const stalledMs = 60_000;
+
 const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
 
 export const resolveUri = (uri: string): string => uri;
@@ -27,10 +30,17 @@ export async function sendFile(transfer: Transfer): Promise<TransferReply> {
     const request = new XMLHttpRequest();
     request.open('POST', url);
     for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
-    request.upload.onprogress = ({ loaded, total }) => onProgress?.(loaded / total);
+    const giveUp = (): void => request.abort();
+    let timer = setTimeout(giveUp, stalledMs);
+    request.upload.onprogress = ({ loaded, total }) => {
+      clearTimeout(timer);
+      timer = setTimeout(giveUp, stalledMs);
+      onProgress?.(loaded / total);
+    };
+    request.onloadend = () => clearTimeout(timer);
     request.onload = () => resolve({ status: request.status, body: request.responseText });
     request.onerror = request.onabort = () => reject(new Error('The upload did not finish'));
-    signal?.addEventListener('abort', () => request.abort());
+    signal?.addEventListener('abort', giveUp);
     request.send(form);
   });
 }

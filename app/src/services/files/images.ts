@@ -36,9 +36,18 @@ async function saveJpeg(
   }
 }
 
+let busy: Promise<unknown> = Promise.resolve();
+
+/** The manipulator decodes at full size, and a cheap phone has no memory for two photos at once. */
+function inTurn(work: () => Promise<Photo>): Promise<Photo> {
+  const turn = busy.then(work, work);
+  busy = turn;
+  return turn;
+}
+
 export const toJpeg = (uri: string, region?: Region): Promise<Photo> =>
-  saveJpeg(uri, limits.imageSide, 0.88, (context) => region && context.crop(region));
+  inTurn(() => saveJpeg(uri, limits.imageSide, 0.88, (context) => region && context.crop(region)));
 
 /** Keeps every pixel, since a crop may follow. */
 export const rotatePhoto = (uri: string, degrees: number): Promise<Photo> =>
-  saveJpeg(uri, Infinity, 0.95, (context) => degrees !== 0 && context.rotate(degrees));
+  inTurn(() => saveJpeg(uri, Infinity, 0.95, (context) => degrees !== 0 && context.rotate(degrees)));
