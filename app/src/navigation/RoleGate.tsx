@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { User } from '@scholarship/domain';
 import { Fragment, useEffect, useState, type ReactElement } from 'react';
+import { DetailKeeper } from '@/components/application/DetailKeeper';
+import { ReminderKeeper } from '@/components/interview/ReminderKeeper';
 import { useOverlays } from '@/components/ui/overlays';
 import { StaffLook } from '@/components/ui/StaffLook';
 import { colors } from '@/constants/theme';
@@ -9,11 +11,11 @@ import { useDocumentLanguage } from '@/hooks/useDocumentLanguage';
 import { useNoticeDelivery } from '@/hooks/useNoticeDelivery';
 import { useShellText } from '@/i18n/shell';
 import type { PushChannel } from '@/services/push/PushChannel';
+import { DraftSync } from '@/stores/drafts';
 import { useSession } from '@/stores/session';
 import { container } from './container';
 import { linkingFor, rememberPlace, takeInitialState } from './links';
 import { Navigator } from './Navigator';
-import { backgrounds } from './registry';
 
 const theme: Theme = {
   ...DefaultTheme,
@@ -24,9 +26,16 @@ interface Props {
   pushChannel: PushChannel;
 }
 
-function StudentServices({ pushChannel }: Props): ReactElement[] {
+/** Draws nothing, and works for as long as a student is signed in. */
+function StudentServices({ pushChannel }: Props): ReactElement {
   useNoticeDelivery(pushChannel);
-  return backgrounds.map((Background, index) => <Background key={index} />);
+  return (
+    <>
+      <DraftSync />
+      <ReminderKeeper />
+      <DetailKeeper />
+    </>
+  );
 }
 
 function Visit({ user, pushChannel }: Props & { user: User | null }): ReactElement {

@@ -15,6 +15,3 @@ export type ScreenEntry = {
     load: () => Promise<{ default: ComponentType<ScreenProps<Name>> }>;
   };
 }[ScreenName];
-
-/** A component that draws nothing and stays mounted while a student is signed in. */
-export type Background = ComponentType;

@@ -1,14 +1,10 @@
-import type { Audience, Background, ScreenEntry } from './entry';
+import type { Audience, ScreenEntry } from './entry';
 import { accountScreens } from './screens/account';
-import { chatScreens } from './screens/chat';
-import { formBackground, formScreens } from './screens/form';
 import { staffScreens } from './screens/staff';
-import { studentBackground, studentScreens } from './screens/student';
+import { studentScreens } from './screens/student';
 import { tabIcons, tabsOf } from './tabs';
 
-const screens = [...accountScreens, ...studentScreens, ...formScreens, ...chatScreens, ...staffScreens];
-
-export const backgrounds: Background[] = [...formBackground, ...studentBackground];
+const screens = [...accountScreens, ...studentScreens, ...staffScreens];
 
 /** The gate: a screen outside this list does not exist for the audience, by tap or by link. */
 export function screensOf(audience: Audience): { tabs: ScreenEntry[]; stack: ScreenEntry[] } {

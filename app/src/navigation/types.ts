@@ -2,15 +2,13 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import type { CompositeNavigationProp, NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { AccountParams } from './screens/account';
-import type { ChatParams } from './screens/chat';
-import type { FormParams } from './screens/form';
 import type { StaffParams } from './screens/staff';
 import type { StudentParams } from './screens/student';
 import type { TabName } from './tabs';
 
 type Flatten<T> = { [Key in keyof T]: T[Key] };
 
-export type ScreenParams = Flatten<AccountParams & ChatParams & FormParams & StaffParams & StudentParams>;
+export type ScreenParams = Flatten<AccountParams & StaffParams & StudentParams>;
 export type ScreenName = keyof ScreenParams;
 
 export type TabParams = Pick<ScreenParams, TabName>;

@@ -6,7 +6,6 @@ export interface AccountParams {
   SignUp: undefined;
   ResetPassword: undefined;
   AcceptInvite: { token: string };
-  Notices: undefined;
   Profile: undefined;
   DeleteAccount: undefined;
 }
@@ -21,7 +20,6 @@ export const accountScreens: ScreenEntry[] = [
     roles: ['guest', ...roles],
     load: () => import('@/screens/auth/AcceptInvite'),
   },
-  { name: 'Notices', path: 'notices', roles: ['student'], load: () => import('@/screens/account/Notices') },
   { name: 'Profile', path: 'profile', roles: [...roles], load: () => import('@/screens/account/Profile') },
   {
     name: 'DeleteAccount',

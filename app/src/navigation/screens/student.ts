@@ -1,12 +1,15 @@
-import { DetailKeeper } from '@/components/application/DetailKeeper';
-import { ReminderKeeper } from '@/components/interview/ReminderKeeper';
-import type { Background, ScreenEntry } from '../entry';
+import type { ScreenEntry } from '../entry';
 
 export interface StudentParams {
   Dashboard: undefined;
   Foundations: undefined;
   Foundation: { id: string };
+  ApplicationForm: { periodId: string; foundationId: string };
   ApplicationDetail: { id: string };
+  Notices: undefined;
+  Chat: undefined;
+  Room: { id: string };
+  BlockedUsers: undefined;
 }
 
 export const studentScreens: ScreenEntry[] = [
@@ -19,11 +22,25 @@ export const studentScreens: ScreenEntry[] = [
     load: () => import('@/screens/student/Foundation'),
   },
   {
+    name: 'ApplicationForm',
+    path: 'foundations/:foundationId/apply/:periodId',
+    roles: ['student'],
+    load: () => import('@/screens/student/ApplicationForm'),
+  },
+  {
     name: 'ApplicationDetail',
     path: 'applications/:id',
     roles: ['student'],
     load: () => import('@/screens/student/ApplicationDetail'),
   },
+  { name: 'Notices', path: 'notices', roles: ['student'], load: () => import('@/screens/account/Notices') },
+  { name: 'Chat', path: 'chat', roles: ['student'], load: () => import('@/screens/student/Chat') },
+  {
+    name: 'Room',
+    path: 'rooms/:id',
+    roles: ['student'],
+    onlineOnly: true,
+    load: () => import('@/screens/student/Room'),
+  },
+  { name: 'BlockedUsers', path: 'blocked', roles: ['student'], load: () => import('@/screens/student/BlockedUsers') },
 ];
-
-export const studentBackground: Background[] = [ReminderKeeper, DetailKeeper];
