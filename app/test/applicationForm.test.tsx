@@ -1,8 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fieldLabels, findProblems, formSteps, limits } from '@scholarship/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter } from 'react-native';
+import fc from 'fast-check';
+import { AccessibilityInfo, AppState, DeviceEventEmitter } from 'react-native';
 import * as fieldModule from '@/components/ui/Field';
 import * as screenModule from '@/components/ui/Screen';
+import * as textModule from '@/components/ui/Text';
+import { problemsOf } from '@/screens/student/ApplicationForm/problems';
 import { searchUniversities } from '@/screens/student/ApplicationForm/searchUniversities';
 import { hasUnsyncedWork, wipeSession } from '@/stores/session';
 import { launchApp, withStandIn } from './support/app';
@@ -67,7 +71,7 @@ test('Acceptance 3 and 4: a missing document or consent disables Submit, and eac
 test('the review names each missing answer, and its link opens that field', async () => {
   await openDraft({ currentStep: 6, answers: { householdSize: '', gpa: '78' } });
   expect(screen.getByText(/4-point value/)).toBeOnTheScreen();
-  await press(/^Household size/);
+  fireEvent.press(screen.getByText('Fill in this field.'));
   expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
   await type('Household size', '5');
   await press('Back to review');
@@ -149,21 +153,109 @@ test('unsent edits are reported at sign-out, which then wipes them', async () =>
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('draft/'))).toEqual([]);
 });
 
-test('a keystroke renders its own field, and neither the others nor any screen', async () => {
+test('a keystroke renders its own field and nothing else', async () => {
   await standIn.draft(student, period, { currentStep: 3 });
-  const fields = jest.spyOn(fieldModule, 'Field');
-  const screens = jest.spyOn(screenModule, 'Screen');
+  const spies = [jest.spyOn(fieldModule, 'Field'), jest.spyOn(textModule, 'Text'), jest.spyOn(screenModule, 'Screen')];
+  const [fields, texts, screens] = spies;
   await launchApp({ as: student, link });
-  const input = await screen.findByLabelText('Household size');
-  fields.mockClear();
-  screens.mockClear();
-  fireEvent.changeText(input, '6');
+  // The first key also turns the status to Saving.
+  await type('Household size', '1');
+  for (const spy of spies) spy.mockClear();
+  fireEvent.changeText(screen.getByLabelText('Household size'), '12');
   expect(fields.mock.calls.map(([props]) => props.label)).toEqual(['Household size']);
+  expect(texts.mock.calls.map(([props]) => [props.children].flat()[0])).toEqual(['Household size', 'Including you.']);
   expect(screens).not.toHaveBeenCalled();
-  await waitFor(async () => expect((await onServer()).answers.householdSize).toBe('6'));
+  await waitFor(async () => expect((await onServer()).answers.householdSize).toBe('12'));
   screen.unmount();
-  fields.mockRestore();
-  screens.mockRestore();
+  for (const spy of spies) spy.mockRestore();
+});
+
+test('remembered checks agree with fresh ones, whatever is edited in whatever order', () => {
+  const edit = fc.oneof(
+    fc.record({ 'answers.gpa': fc.constantFrom('', '3,45', '78') }),
+    fc.record({ 'answers.classYear': fc.constantFrom('', '1', '2') }),
+    fc.record({ 'answers.noGpaYet': fc.boolean() }),
+    fc.record({ 'answers.phone': fc.constantFrom('', '0500', '0500 000 00 00') }),
+  );
+  fc.assert(
+    fc.property(fc.array(edit), (edits) => {
+      const values = {};
+      for (const change of edits) {
+        Object.assign(values, change);
+        expect(problemsOf(values, period, [])).toEqual(findProblems(values, period, [], Date.now()));
+      }
+    }),
+    { seed: 6698 },
+  );
+});
+
+test('every answer in the review has a Change link to its field, and a way back', async () => {
+  await openDraft({ currentStep: 6 });
+  for (const { number, fields } of formSteps) {
+    for (const key of fields) {
+      const label = fieldLabels[key].en;
+      fireEvent.press(screen.getByLabelText(new RegExp(`^Change ${label}:`)));
+      expect(screen.getByText(`Step ${number} of 6`)).toBeOnTheScreen();
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+      fireEvent.press(screen.getByText('Back to review'));
+    }
+  }
+  fireEvent.press(screen.getByLabelText('Change Transcript: Not added'));
+  expect(screen.getByTestId('slot-transcript')).toBeOnTheScreen();
+});
+
+test('a screen reader hears an error, a new step and where the draft is, but no keystroke', async () => {
+  await openDraft({ answers: { nationalId: '', phone: '' } });
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  const heard = () => announce.mock.calls.map(([text]) => text).filter((text) => text !== 'Offline');
+  for (const typed of ['1', '12', '123']) await type('National ID', typed);
+  fireEvent(screen.getByLabelText('National ID'), 'blur');
+  await screen.findByText('Saved to your account');
+  await press('Next');
+  expect(heard()).toEqual(['National ID: The national ID has 11 digits.', expect.stringMatching(/^2 items need/)]);
+
+  const focus = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+  announce.mockClear();
+  await standIn.drop();
+  await press('Next');
+  expect(focus.mock.calls.map(([view, event]) => [view.props['aria-label'], event])).toEqual([
+    ['Step 2 of 6: Education', 'focus'],
+  ]);
+  for (const typed of ['H', 'Hu']) {
+    await type('Faculty', typed);
+    await screen.findByText('Saved on this device');
+  }
+  await standIn.reset();
+  await screen.findByText('Saved to your account');
+  expect(heard()).toEqual([
+    expect.stringMatching(/^Your answers are on this device/),
+    'Your answers have reached your account.',
+  ]);
+});
+
+test('a field that is full says so, since a paste may have been cut', async () => {
+  await openDraft({ currentStep: 3 });
+  await type('Short statement', 'a'.repeat(limits.longText));
+  expect(screen.getByText(/it holds 20,000 characters/)).toBeOnTheScreen();
+});
+
+test('Acceptance 10: Renew asks for the enrollment confirmation, and unchecked blocks Submit', async () => {
+  await standIn.approved(student, period, staff);
+  const renewal = await standIn.period(staff, { type: 'continuation', requiredDocTypes: [] });
+  const { id } = await standIn.draft(student, renewal, {
+    currentStep: 6,
+    consentAccepted: true,
+    declarationAccepted: true,
+  });
+  await student.api.attach(id, 'enrollment', await standIn.pdf());
+  await launchApp({ as: student, link: `foundations/${renewal.foundationId}/apply/${renewal.id}` });
+  expect(await button('Submit')).toBeDisabled();
+  fireEvent.press(screen.getByText('Confirm that you are still enrolled.'));
+  fireEvent.press(screen.getByRole('checkbox', { name: 'I am still enrolled' }));
+  await goToStep(4);
+  await press('Next');
+  await press('Submit');
+  await screen.findByText('Application submitted');
 });
 
 test('only preparatory and first-year students may have no GPA yet', async () => {

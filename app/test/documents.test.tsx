@@ -46,6 +46,14 @@ async function openDocumentsStep() {
   return { student, documents, storedImage };
 }
 
+async function openCamera(allowed: boolean) {
+  answerCameraPrompt(allowed);
+  await press('Camera', slot);
+  if (Platform.OS !== 'android') return;
+  await screen.findByText(/only to photograph your documents/);
+  await press('Continue');
+}
+
 async function choosePdf(name = 'belge.pdf') {
   pickNext(name, (await standIn.pdf()).buffer);
   await press('Choose file', slot);
@@ -54,8 +62,7 @@ async function choosePdf(name = 'belge.pdf') {
 test('Acceptance 5: a photo is taken, rotated and cropped, then attached with a thumbnail', async () => {
   const { documents, storedImage } = await openDocumentsStep();
   const cachedBefore = onDisk(Paths.cache).length;
-  answerCameraPrompt(true);
-  await press('Camera', slot);
+  await openCamera(true);
   fireEvent.press(await screen.findByRole('switch', { name: 'Torch' }));
   const camera = screen.UNSAFE_getByType(CameraView);
   expect(camera.props).toMatchObject({ facing: 'back', enableTorch: true });
@@ -78,8 +85,7 @@ test('Acceptance 5: a photo is taken, rotated and cropped, then attached with a 
 
 test('Acceptance 6: a denied camera leads to Settings, and a chosen PDF still attaches and opens', async () => {
   const { documents } = await openDocumentsStep();
-  answerCameraPrompt(false);
-  await press('Camera', slot);
+  await openCamera(false);
   await screen.findByText(/Camera access is turned off/);
   await press('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalled();
@@ -147,6 +153,17 @@ test('cancelling stops the upload and deletes the phone’s copy', async () => {
   await choosePdf();
   await press('Cancel upload of belge.pdf');
   await waitFor(() => expect(screen.queryByText('belge.pdf')).toBeNull());
+  expect(onDisk()).toEqual([]);
+});
+
+test('discarding the draft deletes a file that waits for Retry', async () => {
+  await openDocumentsStep();
+  refuseNextUpload(500, { code: 'unexpected', message: 'Try again.' });
+  await choosePdf();
+  await screen.findByRole('button', { name: 'Retry' });
+  await press('Discard draft');
+  await press('Discard draft', () => within(screen.getByTestId('confirm')));
+  await screen.findByText('Draft discarded');
   expect(onDisk()).toEqual([]);
 });
 

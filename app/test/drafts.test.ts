@@ -245,6 +245,24 @@ test('Submit whose reply was lost gives the first receipt when repeated after th
   expect(phone.receipt()).toMatchObject({ status: 'submitted', submittedAt });
 });
 
+test('a save that hangs is soon said to be on the device, and does not hold up Submit', async () => {
+  await completeDraft();
+  const phone = await openPhone();
+  phone.link = 'slowReply';
+  phone.type({ 'answers.faculty': 'Hukuk' });
+  await phone.sync();
+  expect(saveStateOf(phone.entry())).toBe('saving');
+  jest.advanceTimersByTime(4000);
+  expect(saveStateOf(phone.entry())).toBe('onDevice');
+
+  phone.link = 'up';
+  phone.type({ 'answers.faculty': 'Tıp' });
+  await phone.engine.submit(periodId);
+  await deliverHeld();
+  expect(await onServer()).toMatchObject({ status: 'submitted', answers: { faculty: 'Tıp' } });
+  expect([phone.entry(), phone.disk.size]).toEqual([undefined, 0]);
+});
+
 test('a Submit that failed is never repeated by itself', async () => {
   await completeDraft();
   const phone = await openPhone();

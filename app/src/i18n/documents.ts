@@ -43,6 +43,7 @@ export const useDocumentText = defineText('documents', {
     answered: 'Sent to the foundation',
     cameraHint: 'Fit the whole page inside the frame',
     cameraAsking: 'The camera is used only to photograph your documents.',
+    allowCamera: 'Continue',
     cameraDenied: 'Camera access is turned off. Allow it in Settings, or choose a file instead.',
     cameraDeniedBrowser:
       'Camera access is turned off. Allow it in your browser’s site settings, or choose a file instead.',
@@ -100,6 +101,7 @@ export const useDocumentText = defineText('documents', {
     answered: 'Vakfa iletildi',
     cameraHint: 'Sayfanın tamamını çerçeveye sığdırın',
     cameraAsking: 'Kamera yalnızca belgelerinizin fotoğrafını çekmek için kullanılır.',
+    allowCamera: 'Devam et',
     cameraDenied: 'Kamera izni kapalı. Ayarlar’dan izin verin ya da bir dosya seçin.',
     cameraDeniedBrowser: 'Kamera izni kapalı. Tarayıcınızın site ayarlarından izin verin ya da bir dosya seçin.',
     cameraFailed: 'Kameraya ulaşılamıyor. Kamerayı kullanan diğer uygulamaları kapatın ya da bir dosya seçin.',

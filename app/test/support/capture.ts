@@ -84,6 +84,8 @@ export function fitDevices(): void {
 
 export function answerCameraPrompt(granted: boolean): void {
   const answer = { granted, status: granted ? 'granted' : 'denied', canAskAgain: false, expires: 'never' };
+  const unasked = { ...answer, granted: false, status: 'undetermined', canAskAgain: true };
+  jest.spyOn(Camera, 'getCameraPermissionsAsync').mockResolvedValue(unasked);
   jest.spyOn(Camera, 'requestCameraPermissionsAsync').mockResolvedValue(answer);
 }
 

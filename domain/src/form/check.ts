@@ -67,30 +67,35 @@ export interface FormProblem {
   text: Wording;
 }
 
+/** Where a document's slot is. A renewal asks for the enrollment document beside its confirmation. */
+export const documentPlace = (period: DocumentNeeds, docType: string): Pick<FormProblem, 'step' | 'field'> => ({
+  step: period.type === 'continuation' && docType === enrollmentDocType ? enrollmentStep : documentsStep,
+  field: `documents.${docType}`,
+});
+
 /** Everything that stands between this draft and Submit, in step order. */
 export function findProblems(
   values: FormValues,
   period: DocumentNeeds,
   attachedDocTypes: string[],
   now: Instant,
+  check = checkField,
 ): FormProblem[] {
   const problems: FormProblem[] = formSteps.flatMap(({ number, fields }) =>
     fields.flatMap((field) => {
-      const checked = checkField(field, values, now);
+      const checked = check(field, values, now);
       return checked.ok ? [] : [{ step: number, field, text: checked.text }];
     }),
   );
-  const renewing = period.type === 'continuation';
   for (const docType of neededDocTypes(period)) {
-    const step = renewing && docType === enrollmentDocType ? enrollmentStep : documentsStep;
     if (!attachedDocTypes.includes(docType)) {
-      problems.push({ step, field: `documents.${docType}`, docType, text: messages.document });
+      problems.push({ ...documentPlace(period, docType), docType, text: messages.document });
     }
   }
   const requireTick = (field: FieldKey, step: number, text: Wording): void => {
     if (values[field] !== true) problems.push({ step, field, text });
   };
-  if (renewing) requireTick('enrollmentConfirmed', enrollmentStep, messages.enrollment);
+  if (period.type === 'continuation') requireTick('enrollmentConfirmed', enrollmentStep, messages.enrollment);
   requireTick('consentAccepted', reviewStep, messages.consent);
   requireTick('declarationAccepted', reviewStep, messages.declaration);
   return problems.sort((a, b) => a.step - b.step);

@@ -4,50 +4,66 @@ import {
   fieldLabels,
   flattenForm,
   formSteps,
+  type FieldKey,
   type FormContent,
+  type FormStep,
 } from '@scholarship/domain';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { useCommonText } from '@/i18n/common';
 import { useFormText } from '@/i18n/form';
 import { useLanguage } from '@/i18n/language';
 import { serverNow } from '@/services/clock';
-import { ChangeLink } from './ChangeLink';
+
+export interface Answer {
+  step: number;
+  field: string;
+  label: string;
+  value: string;
+}
 
 interface AnswerSummaryProps {
   form: Partial<FormContent>;
   renewal?: boolean;
-  /** Gives each step a Change link. */
-  onChange?: (step: number) => void;
+  /** Draws an answer that can be changed. With it, the optional statement is listed even when it is empty. */
+  row?: (answer: Answer) => ReactElement;
 }
 
 const answerSteps = formSteps.filter((step) => step.fields.length > 0);
 
-export function AnswerSummary({ form, renewal, onChange }: AnswerSummaryProps): ReactElement {
+export function AnswerSummary({ form, renewal, row }: AnswerSummaryProps): ReactElement {
   const t = useFormText();
   const common = useCommonText();
   const language = useLanguage();
   const values = flattenForm(form);
+
+  const describe = (field: FieldKey): string =>
+    field === 'enrollmentConfirmed'
+      ? common(values[field] ? 'yes' : 'no')
+      : describeAnswer(field, values, language, serverNow());
+
+  function answersOf({ number: step, fields }: FormStep): Answer[] {
+    const asked: FieldKey[] = renewal && step === enrollmentStep ? [...fields, 'enrollmentConfirmed'] : fields;
+    return asked
+      .filter((field) => row || field !== 'answers.statement' || describe(field))
+      .map((field) => ({
+        step,
+        field,
+        label: fieldLabels[field][language],
+        value: describe(field) || t('notAnswered'),
+      }));
+  }
+
   return (
     <>
-      {answerSteps.map(({ number, title, fields }) => (
-        <Card
-          key={number}
-          title={title[language]}
-          action={onChange && <ChangeLink title={title[language]} onPress={() => onChange(number)} />}
-        >
-          {fields.map((key) => {
-            const answer = describeAnswer(key, values, language, serverNow());
-            if (!answer && key === 'answers.statement') return null;
-            return <Fact key={key} label={fieldLabels[key][language]} value={answer || t('notAnswered')} />;
-          })}
-          {renewal && number === enrollmentStep && (
-            <Fact
-              label={fieldLabels.enrollmentConfirmed[language]}
-              value={common(values.enrollmentConfirmed ? 'yes' : 'no')}
-            />
-          )}
+      {answerSteps.map((step) => (
+        <Card key={step.number} title={step.title[language]}>
+          {answersOf(step).map((answer) => (
+            <Fragment key={answer.field}>
+              {row?.(answer) ?? <Fact label={answer.label} value={answer.value} />}
+            </Fragment>
+          ))}
         </Card>
       ))}
     </>

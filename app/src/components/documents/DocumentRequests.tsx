@@ -1,15 +1,12 @@
 import { awaitsDecision, currentRequests, type ApplicationDetail } from '@scholarship/domain';
 import type { ReactElement } from 'react';
-import { Card } from '@/components/ui/Card';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
 import { useDocumentText } from '@/i18n/documents';
 import { DocumentSlot } from './DocumentSlot';
 
-interface Props {
-  application: ApplicationDetail;
-  onChanged?: () => void;
-}
-
-export function DocumentRequests({ application, onChanged }: Props): ReactElement | null {
+export function DocumentRequests({ application }: { application: ApplicationDetail }): ReactElement | null {
   const t = useDocumentText();
   const { id, status, documents, documentRequests } = application;
   const requests = awaitsDecision(status) ? currentRequests(documentRequests) : [];
@@ -17,7 +14,10 @@ export function DocumentRequests({ application, onChanged }: Props): ReactElemen
 
   const waiting = requests.some((request) => !documents.some((document) => document.requestId === request.id));
   return (
-    <Card title={t(waiting ? 'requested' : 'answered')} tone={waiting ? 'warning' : undefined}>
+    <View style={styles.requests}>
+      <Text variant="heading" color={waiting ? 'warning' : 'ink'}>
+        {t(waiting ? 'requested' : 'answered')}
+      </Text>
       {requests.map((request) => (
         <DocumentSlot
           key={request.id}
@@ -26,9 +26,10 @@ export function DocumentRequests({ application, onChanged }: Props): ReactElemen
           docType={request.docType}
           hint={request.reason}
           documents={documents.filter((document) => document.requestId === request.id)}
-          onChanged={onChanged}
         />
       ))}
-    </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ requests: { gap: space.md } });

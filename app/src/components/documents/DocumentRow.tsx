@@ -1,7 +1,8 @@
 import { formatFileSize, type Document } from '@scholarship/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, space } from '@/constants/theme';
 import { useDocumentText } from '@/i18n/documents';
 import { useLanguage } from '@/i18n/language';
@@ -20,11 +21,10 @@ export function DocumentRow({ document, onOpen, selected, action, children }: Pr
   const language = useLanguage();
   return (
     <View style={rowStyles.row}>
-      <Pressable
-        role="button"
+      <Touchable
         aria-label={t('open', { name: document.fileName })}
         onPress={() => onOpen(document)}
-        style={({ pressed }) => [rowStyles.row, styles.opener, pressed && styles.pressed, selected && styles.selected]}
+        style={[rowStyles.row, styles.opener, selected && styles.selected]}
       >
         <DocumentThumbnail document={document} />
         <View style={rowStyles.words}>
@@ -34,7 +34,7 @@ export function DocumentRow({ document, onOpen, selected, action, children }: Pr
           <Text variant="detail">{formatFileSize(document.sizeBytes, language)}</Text>
           {children}
         </View>
-      </Pressable>
+      </Touchable>
       {action}
     </View>
   );
@@ -47,6 +47,5 @@ export const rowStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   opener: { flex: 1, borderRadius: radius.field },
-  pressed: { backgroundColor: colors.pressed },
   selected: { backgroundColor: colors.tealTint },
 });

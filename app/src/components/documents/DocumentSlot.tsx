@@ -33,17 +33,18 @@ interface Props {
   status?: Status;
   /** Replaces the line on where to get the document. */
   hint?: string;
-  missing?: boolean;
-  readOnly?: boolean;
-  onChanged?: () => void;
+  /** The server holds a file for this slot, even if `documents` has not reached this device. */
+  attached?: boolean;
+  /** Marks the slot while it is empty. */
+  flagged?: boolean;
 }
 
 export function DocumentSlot(props: Props): ReactElement {
-  const { applicationId, docType, documents, status = 'draft', hint, missing, readOnly, onChanged } = props;
+  const { applicationId, docType, documents, status = 'draft', hint, flagged } = props;
   const t = useDocumentText();
   const language = useLanguage();
   const online = useOnline();
-  const slot = useSlot(applicationId, docType, documents, onChanged);
+  const slot = useSlot(applicationId, docType, documents);
   const [cameraOpen, setCameraOpen] = useState(false);
   const [previewed, setPreviewed] = useState<Document | null>(null);
 
@@ -51,8 +52,9 @@ export function DocumentSlot(props: Props): ReactElement {
   const held = documents.filter((document) => document.docType === docType);
   const count = held.length + slot.uploads.length;
   const full = count >= limits.filesPerSlot;
-  const lacking = missing && held.length === 0;
-  const detail = hint ?? (held.length === 0 ? docTypeSource(docType, language) : undefined);
+  const { attached = held.length > 0 } = props;
+  const lacking = flagged && !attached && count === 0;
+  const detail = hint ?? (attached || count > 0 ? undefined : docTypeSource(docType, language));
   const obstacle = !online ? t('noConnection') : !applicationId ? t('waitingForDraft') : undefined;
   const disabled = Boolean(obstacle) || slot.preparing;
   const note = full ? fileMessages.slotFull[language] : slot.preparing ? t('preparing') : obstacle;
@@ -62,13 +64,13 @@ export function DocumentSlot(props: Props): ReactElement {
       role="group"
       aria-label={name}
       testID={`slot-${docType}`}
-      style={[styles.slot, count === 0 && styles.empty, lacking && styles.lacking]}
+      style={[styles.slot, !attached && count === 0 && styles.empty, lacking && styles.lacking]}
     >
       <View style={styles.head}>
         <Text variant="rowTitle" style={styles.name}>
           {name}
         </Text>
-        {held.length > 0 && <Badge label={t('attached')} tone="success" />}
+        {attached && <Badge label={t('attached')} tone="success" />}
       </View>
       {detail ? <Text variant="detail">{detail}</Text> : null}
 
@@ -78,7 +80,6 @@ export function DocumentSlot(props: Props): ReactElement {
           document={document}
           onOpen={setPreviewed}
           action={
-            !readOnly &&
             canRemoveDocument(document, status) && (
               <IconButton
                 icon="trash-outline"
@@ -95,12 +96,12 @@ export function DocumentSlot(props: Props): ReactElement {
       ))}
 
       {slot.problem ? <Banner tone="danger" message={slot.problem} /> : null}
-      {lacking && count === 0 && !slot.problem && (
+      {lacking && !slot.problem && (
         <Text variant="detail" color="danger" bold>
           {messages.document[language]}
         </Text>
       )}
-      {!readOnly && !full && (
+      {!full && (
         <View style={styles.sources}>
           <Button
             label={t('camera')}
@@ -122,7 +123,7 @@ export function DocumentSlot(props: Props): ReactElement {
           />
         </View>
       )}
-      {!readOnly && note ? <Text variant="detail">{note}</Text> : null}
+      {note ? <Text variant="detail">{note}</Text> : null}
 
       <CameraModal
         visible={cameraOpen}
@@ -140,8 +141,8 @@ const styles = StyleSheet.create({
   slot: { gap: space.md, padding: 14, borderWidth: 1, borderColor: colors.line, borderRadius: radius.card },
   empty: { borderStyle: 'dashed', borderColor: colors.border },
   lacking: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flex: 1 },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   source: { flexGrow: 1 },
 });

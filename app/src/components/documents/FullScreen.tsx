@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ModalProps } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +12,9 @@ interface Props {
   onClose: () => void;
   children: ReactNode;
 }
+
+/** On an iPhone a Modal is upright only, unless it is told otherwise. */
+export const orientations: ModalProps['supportedOrientations'] = ['portrait', 'landscape'];
 
 /** The inside of a full-screen Modal, which is a window of its own and so measures its own safe area. */
 export function FullScreen({ title, dark, onClose, children }: Props): ReactElement {

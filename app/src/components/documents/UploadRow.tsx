@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { ControlNote } from '@/components/ui/Labelled';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
@@ -34,9 +35,7 @@ export function UploadRow({ upload, onRetry }: { upload: Upload; onRetry: (uploa
               <ProgressBar value={progress} label={name} />
             </>
           ) : (
-            <Text variant="detail" color="danger" role="alert">
-              {failure ?? t('uploadFailed')}
-            </Text>
+            <ControlNote label={name} error={failure ?? t('uploadFailed')} />
           )}
         </View>
         <IconButton

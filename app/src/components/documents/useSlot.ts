@@ -1,12 +1,16 @@
-import type { Document } from '@scholarship/domain';
-import { useEffect, useState } from 'react';
-import { confirm } from '@/components/ui/overlays';
+import { docTypeName, type Document } from '@scholarship/domain';
+import { useEffect, useRef, useState } from 'react';
+import { confirm, toast } from '@/components/ui/overlays';
 import { useDocumentText } from '@/i18n/documents';
+import { currentLanguage } from '@/i18n/language';
 import { api } from '@/services/api';
+import { toApiError } from '@/services/apiError';
 import type { LocalFile } from '@/services/files/localFile';
 import { pickFile } from '@/services/files/pickFile';
 import { changeDocuments } from '@/stores/documents';
-import { dropUpload, queueUpload, sendUpload, useUploads, type Upload } from '@/stores/uploads';
+import type { Upload } from '@/stores/uploads';
+import { queueUpload, sendUpload } from '@/stores/uploads/send';
+import { useWaitingUploads } from './useWaitingUploads';
 
 interface Slot {
   uploads: Upload[];
@@ -18,38 +22,48 @@ interface Slot {
   remove: (document: Document) => Promise<void>;
 }
 
-export function useSlot(
-  applicationId: string | undefined,
-  docType: string,
-  documents: Document[],
-  onChanged?: () => void,
-): Slot {
+export function useSlot(applicationId: string | undefined, docType: string, documents: Document[]): Slot {
   const t = useDocumentText();
   const [preparing, setPreparing] = useState(false);
   const [problem, setProblem] = useState<string>();
-  const queued = useUploads().filter((upload) => upload.applicationId === applicationId && upload.docType === docType);
-  const hasArrived = (upload: Upload): boolean => documents.some((document) => document.uploadId === upload.id);
-
-  // An upload whose reply was lost is on the server all the same, and must not ask for a Retry.
-  const arrived = queued.find(hasArrived);
+  const uploads = useWaitingUploads(applicationId, documents).filter((upload) => upload.docType === docType);
+  const shown = useRef(false);
   useEffect(() => {
-    if (arrived) dropUpload(arrived);
-  }, [arrived]);
+    shown.current = true;
+    return () => void (shown.current = false);
+  }, []);
 
   async function reporting(work: () => Promise<unknown>): Promise<void> {
     setProblem(undefined);
     try {
-      if (await work()) onChanged?.();
+      await work();
     } catch (error) {
-      setProblem((error as Error).message);
+      const { message } = toApiError(error);
+      // On a slow connection, the student may be on another step by the time a file is refused.
+      if (shown.current) setProblem(message);
+      else toast(`${docTypeName(docType, currentLanguage())}: ${message}`, 'danger');
     }
   }
 
   const upload = async (file: LocalFile | null): Promise<unknown> =>
     file && applicationId && sendUpload(await queueUpload(applicationId, docType, file));
 
+  async function remove(document: Document): Promise<void> {
+    const message = t('removeMessage', { name: document.fileName });
+    if (!(await confirm({ title: t('removeTitle'), message, confirmLabel: t('remove'), danger: true }))) return;
+    try {
+      await api.deleteDocument({ params: { id: document.id } });
+    } catch (error) {
+      const { status, message } = toApiError(error);
+      // Not found means removed: by a try whose reply was lost, or on another device.
+      if (status !== 404) return toast(message, 'danger');
+    }
+    setProblem(undefined);
+    changeDocuments(document.applicationId, { removed: document });
+  }
+
   return {
-    uploads: queued.filter((waiting) => !hasArrived(waiting)),
+    uploads,
     preparing,
     problem,
     choose: () =>
@@ -58,14 +72,6 @@ export function useSlot(
       ),
     attach: (file) => reporting(() => upload(file)),
     retry: (waiting) => reporting(() => sendUpload(waiting)),
-    remove: (document) =>
-      reporting(async () => {
-        const message = t('removeMessage', { name: document.fileName });
-        if (!(await confirm({ title: t('removeTitle'), message, confirmLabel: t('remove'), danger: true })))
-          return false;
-        await api.deleteDocument({ params: { id: document.id } });
-        changeDocuments(document.applicationId, { removed: document });
-        return true;
-      }),
+    remove,
   };
 }

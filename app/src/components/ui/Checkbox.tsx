@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '@/constants/theme';
 import { Icon } from './Icon';
-import { ControlNote, type LabelProps } from './Labelled';
+import { ControlNote, describedBy, type LabelProps } from './Labelled';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface CheckboxProps extends Omit<LabelProps, 'optional'> {
+interface CheckboxProps extends Omit<LabelProps, 'optional' | 'quiet'> {
   checked: boolean;
   onChange: (checked: boolean) => void;
   disabled?: boolean;
@@ -15,12 +15,14 @@ interface CheckboxProps extends Omit<LabelProps, 'optional'> {
 }
 
 export function Checkbox({ label, checked, onChange, hint, error, hideLabel, ...props }: CheckboxProps): ReactElement {
+  const noteId = useId();
   return (
     <View>
       <Touchable
         {...props}
         role="checkbox"
         aria-label={label}
+        {...describedBy(noteId, { hint, error })}
         aria-checked={checked}
         onPress={() => onChange(!checked)}
         style={[styles.row, hideLabel && styles.alone, props.disabled && styles.disabled]}
@@ -31,7 +33,7 @@ export function Checkbox({ label, checked, onChange, hint, error, hideLabel, ...
         {!hideLabel && <Text style={styles.label}>{label}</Text>}
       </Touchable>
       <View style={styles.note}>
-        <ControlNote hint={hint} error={error} />
+        <ControlNote id={noteId} hint={hint} error={error} />
       </View>
     </View>
   );

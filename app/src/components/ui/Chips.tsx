@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '@/constants/theme';
 import { Icon } from './Icon';
-import { Labelled, type LabelProps } from './Labelled';
+import { describedBy, Labelled, type LabelProps } from './Labelled';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -79,9 +79,16 @@ export function FilterChips<Value extends Key>(props: ChoiceProps<Value>): React
 }
 
 export function ChoiceChips<Value extends Key>(props: ChoiceProps<Value>): ReactElement {
+  const noteId = useId();
   return (
-    <Labelled {...props}>
-      <View role="radiogroup" aria-label={props.label} testID={props.testID} style={styles.wrap}>
+    <Labelled {...props} noteId={noteId}>
+      <View
+        role="radiogroup"
+        aria-label={props.label}
+        {...describedBy(noteId, props)}
+        testID={props.testID}
+        style={styles.wrap}
+      >
         {radios(props)}
       </View>
     </Labelled>

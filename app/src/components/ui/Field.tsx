@@ -1,9 +1,10 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
+import { browserTextScale } from '@/constants/textScale';
 import { colors, fonts, radius, space } from '@/constants/theme';
 import { useCommonText } from '@/i18n/common';
 import { IconButton } from './IconButton';
-import { Labelled, type LabelProps } from './Labelled';
+import { describedBy, Labelled, type LabelProps } from './Labelled';
 import { useStaffLook } from './StaffLook';
 import { Text } from './Text';
 
@@ -20,6 +21,7 @@ export function Field({
   hint,
   error,
   optional,
+  quiet,
   password,
   suffix,
   accessory,
@@ -33,10 +35,9 @@ export function Field({
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
-  const described = { 'aria-invalid': Boolean(error), 'aria-describedby': error || hint ? noteId : undefined };
 
   return (
-    <Labelled label={label} hint={hint} error={error} optional={optional} noteId={noteId}>
+    <Labelled label={label} hint={hint} error={error} optional={optional} quiet={quiet} noteId={noteId}>
       <View
         style={[
           styles.box,
@@ -48,10 +49,9 @@ export function Field({
       >
         <TextInput
           aria-label={label}
-          accessibilityHint={error ?? hint ?? undefined}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
-          {...described}
+          {...describedBy(noteId, { hint, error })}
           {...(password && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}
           {...props}
           onFocus={(event) => {
@@ -88,7 +88,7 @@ export const inputText: TextStyle = {
   flex: 1,
   minWidth: 0,
   fontFamily: fonts.regular,
-  fontSize: 16,
+  fontSize: 16 * browserTextScale,
   color: colors.ink,
   outlineStyle: 'solid',
   outlineWidth: 0,
@@ -108,6 +108,6 @@ const styles = StyleSheet.create({
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
   locked: { backgroundColor: colors.pressed, borderColor: colors.line },
   input: { minHeight: 46, paddingHorizontal: 14, paddingVertical: 10 },
-  multiline: { minHeight: 120, maxHeight: 280, lineHeight: 22, textAlignVertical: 'top' },
+  multiline: { minHeight: 120, maxHeight: 280, lineHeight: 22 * browserTextScale, textAlignVertical: 'top' },
   suffix: { paddingRight: space.md },
 });

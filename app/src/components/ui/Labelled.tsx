@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommonText } from '@/i18n/common';
+import { useAnnouncement } from './announce';
 import { Text } from './Text';
 
 export interface LabelProps {
@@ -8,17 +9,29 @@ export interface LabelProps {
   hint?: string | null;
   error?: string | null;
   optional?: boolean;
+  /** Shows the error without announcing it: it appeared with many others, or changes while its field is typed in. */
+  quiet?: boolean;
 }
+
+/** Ties a control to the line under it. */
+export const describedBy = (noteId: string, { hint, error }: Pick<LabelProps, 'hint' | 'error'>): object => ({
+  'aria-invalid': Boolean(error),
+  'aria-describedby': error || hint ? noteId : undefined,
+  accessibilityHint: error ?? hint ?? undefined,
+});
 
 /** The line under a control. An error takes the hint's place. */
 export function ControlNote({
+  label,
   hint,
   error,
+  quiet,
   id,
-}: Pick<LabelProps, 'hint' | 'error'> & { id?: string }): ReactElement | null {
+}: Partial<LabelProps> & { id?: string }): ReactElement | null {
+  useAnnouncement(!quiet && error && (label ? `${label}: ${error}` : error));
   if (error)
     return (
-      <Text key="error" id={id} variant="caption" color="danger" role="alert" aria-live="polite">
+      <Text key={quiet ? 'quiet' : 'alert'} id={id} variant="caption" color="danger" role={quiet ? undefined : 'alert'}>
         {error}
       </Text>
     );
@@ -34,6 +47,7 @@ export function Labelled({
   hint,
   error,
   optional,
+  quiet,
   noteId,
   children,
 }: LabelProps & { noteId?: string; children: ReactNode }): ReactElement {
@@ -45,7 +59,7 @@ export function Labelled({
         {optional && <Text variant="detail"> ({t('optional')})</Text>}
       </Text>
       {children}
-      <ControlNote id={noteId} hint={hint} error={error} />
+      <ControlNote id={noteId} label={label} hint={hint} error={error} quiet={quiet} />
     </View>
   );
 }

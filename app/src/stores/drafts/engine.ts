@@ -2,6 +2,7 @@ import type { Application, FormValues } from '@scholarship/domain';
 import type { StoreApi } from 'zustand';
 import type { api as appApi } from '@/services/api';
 import { ApiError } from '@/services/apiError';
+import { isRefusal } from '@/stores/refusal';
 import {
   detached,
   hasEdits,
@@ -19,6 +20,8 @@ import type { DraftsState } from './state';
 
 const debounceMs = 1000;
 const retryMs = 5000;
+/** After this long without a reply, the form stops saying that it is saving and says where the draft is. */
+const patienceMs = 4000;
 
 export interface DraftEngineParts {
   userId: string;
@@ -27,8 +30,10 @@ export interface DraftEngineParts {
   api: Pick<typeof appApi, 'createApplication' | 'getApplication' | 'saveDraft' | 'submitApplication' | 'discardDraft'>;
   /** The server's time as well as this device knows it, in epoch milliseconds. */
   now(): number;
-  /** Called when the server's list of applications has gained, lost or submitted one. */
-  onListChanged?(): void;
+  /** The server has taken a draft that began on this device. */
+  onRegistered?(): void;
+  /** A draft was discarded, or became `submitted`, here or on another device. */
+  onEnded?(draft: Draft, submitted?: Application): void;
 }
 
 export interface DraftEngine {
@@ -49,10 +54,15 @@ export interface DraftEngine {
   stop(): void;
 }
 
-const isRefusal = (error: unknown): error is ApiError =>
-  error instanceof ApiError && error.status >= 400 && error.status < 500 && ![401, 408, 429].includes(error.status);
-
-export function createDraftEngine({ userId, store, storage, api, now, onListChanged }: DraftEngineParts): DraftEngine {
+export function createDraftEngine({
+  userId,
+  store,
+  storage,
+  api,
+  now,
+  onRegistered,
+  onEnded,
+}: DraftEngineParts): DraftEngine {
   const shelf = createShelf(userId, storage, store);
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
   const queues = new Map<string, Promise<unknown>>();
@@ -64,7 +74,7 @@ export function createDraftEngine({ userId, store, storage, api, now, onListChan
     if (draft) shelf.put(update(draft));
   }
 
-  /** One exchange at a time for each draft, so that its saves cannot overtake each other or Submit. */
+  /** One exchange at a time for each draft, so that its saves cannot overtake each other. */
   function inTurn(periodId: string, task: () => Promise<void>): Promise<void> {
     const turn = (queues.get(periodId) ?? Promise.resolve()).then(task, task);
     queues.set(periodId, turn);
@@ -81,11 +91,13 @@ export function createDraftEngine({ userId, store, storage, api, now, onListChan
     }
   }
 
-  async function end({ period, applicationId }: Draft): Promise<void> {
+  async function end(draft: Draft, submitted?: Application): Promise<void> {
+    const { period, applicationId } = draft;
     if (applicationId) ended.add(applicationId);
     clearTimeout(timers.get(period.id));
-    await shelf.remove(period.id);
-    onListChanged?.();
+    const removal = shelf.remove(period.id);
+    onEnded?.(draft, submitted);
+    await removal;
   }
 
   function absorb(copy: Application): void {
@@ -93,7 +105,7 @@ export function createDraftEngine({ userId, store, storage, api, now, onListChan
     if (!draft) return;
     if (copy.status === 'draft') return shelf.put(withServerCopy(draft, copy));
     store.setState(({ receipts }) => ({ receipts: { ...receipts, [copy.periodId]: copy } }));
-    void end({ ...draft, applicationId: copy.id });
+    void end({ ...draft, applicationId: copy.id }, copy);
   }
 
   async function register(periodId: string): Promise<void> {
@@ -103,7 +115,7 @@ export function createDraftEngine({ userId, store, storage, api, now, onListChan
       return api.getApplication({ params: { id } });
     });
     absorb(copy);
-    onListChanged?.();
+    onRegistered?.();
   }
 
   async function exchange(periodId: string): Promise<void> {
@@ -132,6 +144,7 @@ export function createDraftEngine({ userId, store, storage, api, now, onListChan
 
   async function sync(periodId: string): Promise<void> {
     clearTimeout(timers.get(periodId));
+    const patience = setTimeout(() => shelf.note(periodId, { failure: {} }), patienceMs);
     try {
       await inTurn(periodId, () => exchange(periodId));
       shelf.note(periodId, { failure: undefined });
@@ -139,6 +152,8 @@ export function createDraftEngine({ userId, store, storage, api, now, onListChan
       shelf.note(periodId, { failure: { refusal: isRefusal(error) ? error.message : undefined } });
       const draft = shelf.get(periodId);
       if (draft && isUnsynced(draft) && !isRefusal(error)) syncAfter(periodId, retryMs);
+    } finally {
+      clearTimeout(patience);
     }
   }
 
@@ -169,15 +184,15 @@ export function createDraftEngine({ userId, store, storage, api, now, onListChan
       syncAfter(periodId, debounceMs);
     },
     adopt: (key, json) => shelf.adopt(key, json).forEach((periodId) => syncAfter(periodId, retryMs)),
-    submit: (periodId) =>
-      inTurn(periodId, async () => {
-        let draft = shelf.get(periodId);
-        while (draft && isUnsynced(draft)) {
-          await exchange(periodId);
-          draft = shelf.get(periodId);
-        }
-        if (draft?.applicationId) absorb(await api.submitApplication({ params: { id: draft.applicationId } }));
-      }),
+    // Waits for no turn: a save that hangs must not outlast the deadline, and sending its edits twice does no harm.
+    async submit(periodId) {
+      let draft = shelf.get(periodId);
+      while (draft && isUnsynced(draft)) {
+        await exchange(periodId);
+        draft = shelf.get(periodId);
+      }
+      if (draft?.applicationId) absorb(await api.submitApplication({ params: { id: draft.applicationId } }));
+    },
     discard: (periodId) =>
       inTurn(periodId, async () => {
         const draft = shelf.get(periodId);

@@ -10,8 +10,10 @@ import { onReconnect } from '@/services/connection';
 import { onStoredElsewhere } from '@/services/otherTabs';
 import { invalidate } from '@/stores/cache';
 import { onSignOut, useSession } from '@/stores/session';
+import { dropUploads } from '@/stores/uploads';
 import { isUnsynced, valuesOf, type DraftSubject } from './draft';
 import { createDraftEngine, type DraftEngine } from './engine';
+import { showEnding } from './ending';
 import { wipeShelf } from './shelf';
 import { noDrafts, type DraftEntry, type DraftsState } from './state';
 
@@ -36,7 +38,11 @@ export function DraftSync(): null {
       store: useDraftsState,
       storage: AsyncStorage,
       now: () => serverNow().getTime(),
-      onListChanged: () => invalidate('listApplications', 'getApplication'),
+      onRegistered: () => invalidate('listApplications'),
+      onEnded(draft, submitted) {
+        if (draft.applicationId) dropUploads(draft.applicationId);
+        showEnding(draft, submitted);
+      },
     });
     engine = own;
     void own.load();

@@ -5,7 +5,7 @@ export interface DraftEntry {
   draft: Draft;
   /** How the device's latest write of this draft went. */
   write: 'busy' | 'done' | 'failed';
-  /** Set while the last exchange with the server stands failed. A refusal carries the server's words. */
+  /** Set while the last exchange with the server stands failed or overdue. A refusal carries the server's words. */
   failure?: { refusal?: string };
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, space } from '@/constants/theme';
 
 interface Props {
@@ -16,18 +17,18 @@ interface Props {
 export function CameraButton({ label, icon, onPress, main, disabled }: Props): ReactElement {
   const ink = main ? 'ink' : 'white';
   return (
-    <Pressable
-      role="button"
+    <Touchable
+      feedback="dim"
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
-      style={({ pressed }) => [styles.button, main && styles.main, (pressed || disabled) && styles.dimmed]}
+      style={[styles.button, main && styles.main, disabled && styles.dimmed]}
     >
       <Icon name={icon} size={20} color={ink} />
       <Text color={ink} bold center style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 

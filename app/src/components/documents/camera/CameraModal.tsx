@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ComponentType, type ReactElement } fr
 import { ActivityIndicator, Modal, Platform, StyleSheet } from 'react-native';
 import { colors } from '@/constants/theme';
 import { useDocumentText } from '@/i18n/documents';
-import { FullScreen } from '../FullScreen';
+import { FullScreen, orientations } from '../FullScreen';
 import type { CaptureProps } from './Capture';
 import { CameraTrouble } from './CameraTrouble';
 
@@ -45,7 +45,14 @@ export function CameraModal({ visible, title, onPhoto, onChooseFile, onClose }: 
   }
 
   return (
-    <Modal visible={visible} animationType="fade" aria-label={title} onRequestClose={onClose} onDismiss={dismissed}>
+    <Modal
+      visible={visible}
+      animationType="fade"
+      supportedOrientations={orientations}
+      aria-label={title}
+      onRequestClose={onClose}
+      onDismiss={dismissed}
+    >
       <StatusBar style="light" />
       <FullScreen title={title} dark onClose={onClose}>
         {visible && <LazyCapture onPhoto={photoTaken} onChooseFile={chooseFile} />}

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/components/ui/announce';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { sizes, space } from '@/constants/theme';
@@ -9,11 +10,13 @@ import { CameraButton } from './CameraButton';
 interface Props {
   message: string;
   onChooseFile: () => void;
-  onOpenSettings?: () => void;
+  /** A way to the camera, where there is one. */
+  children?: ReactNode;
 }
 
-export function CameraTrouble({ message, onChooseFile, onOpenSettings }: Props): ReactElement {
+export function CameraTrouble({ message, onChooseFile, children }: Props): ReactElement {
   const t = useDocumentText();
+  useAnnouncement(message);
   return (
     <ScrollView contentContainerStyle={styles.page}>
       <Icon name="camera-outline" size={48} color="line" />
@@ -21,8 +24,8 @@ export function CameraTrouble({ message, onChooseFile, onOpenSettings }: Props):
         {message}
       </Text>
       <View style={styles.column}>
-        <CameraButton label={t('chooseFile')} icon="attach-outline" main onPress={onChooseFile} />
-        {onOpenSettings && <CameraButton label={t('openSettings')} icon="settings-outline" onPress={onOpenSettings} />}
+        {children}
+        <CameraButton label={t('chooseFile')} icon="attach-outline" main={!children} onPress={onChooseFile} />
       </View>
     </ScrollView>
   );

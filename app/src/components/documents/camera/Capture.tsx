@@ -1,8 +1,10 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useState, type ReactElement } from 'react';
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { useDocumentText } from '@/i18n/documents';
 import type { Photo } from '@/services/files/localFile';
+import { onForeground } from '@/services/foreground';
+import { CameraButton } from './CameraButton';
 import { CameraTrouble } from './CameraTrouble';
 import { PhotoEditor } from './PhotoEditor';
 import { Viewfinder } from './Viewfinder';
@@ -12,22 +14,33 @@ export interface CaptureProps {
   onChooseFile: () => void;
 }
 
-/** Asks once, and looks again when the student comes back from Settings. Undefined until answered. */
-function useCameraAllowed(): boolean | undefined {
-  const [allowed, setAllowed] = useState<boolean>();
+type Access = 'waiting' | 'unasked' | 'allowed' | 'denied';
+
+const ask = async (): Promise<Access> =>
+  (await Camera.requestCameraPermissionsAsync()).granted ? 'allowed' : 'denied';
+
+/** Android's prompt cannot carry our reason, so there it waits until the student has read ours. */
+async function firstAccess(): Promise<Access> {
+  if (Platform.OS !== 'android') return ask();
+  const { granted, canAskAgain } = await Camera.getCameraPermissionsAsync();
+  return granted ? 'allowed' : canAskAgain ? 'unasked' : 'denied';
+}
+
+/** Looks again when the student comes back from Settings. */
+function useCameraAccess(): [Access, () => void] {
+  const [access, setAccess] = useState<Access>('waiting');
   useEffect(() => {
-    void Camera.requestCameraPermissionsAsync().then(({ granted }) => setAllowed(granted));
-    const subscription = AppState.addEventListener('change', async (state) => {
-      if (state === 'active' && (await Camera.getCameraPermissionsAsync()).granted) setAllowed(true);
+    void firstAccess().then(setAccess);
+    return onForeground(async () => {
+      if ((await Camera.getCameraPermissionsAsync()).granted) setAccess('allowed');
     });
-    return () => subscription.remove();
   }, []);
-  return allowed;
+  return [access, () => void ask().then(setAccess)];
 }
 
 export function Capture({ onPhoto, onChooseFile }: CaptureProps): ReactElement {
   const t = useDocumentText();
-  const allowed = useCameraAllowed();
+  const [access, askForAccess] = useCameraAccess();
   const [broken, setBroken] = useState(false);
   const [photo, setPhoto] = useState<Photo>();
 
@@ -38,15 +51,20 @@ export function Capture({ onPhoto, onChooseFile }: CaptureProps): ReactElement {
 
   if (photo) return <PhotoEditor taken={photo} onRetake={() => setPhoto(undefined)} onDone={onPhoto} />;
   if (broken) return <CameraTrouble message={t('cameraFailed')} onChooseFile={onChooseFile} />;
-  if (allowed) return <Viewfinder onTaken={setPhoto} onBroken={() => setBroken(true)} />;
-  if (allowed === undefined) return <CameraTrouble message={t('cameraAsking')} onChooseFile={onChooseFile} />;
-  return Platform.OS === 'web' ? (
-    <CameraTrouble message={t('cameraDeniedBrowser')} onChooseFile={onChooseFile} />
-  ) : (
-    <CameraTrouble
-      message={t('cameraDenied')}
-      onChooseFile={onChooseFile}
-      onOpenSettings={() => Linking.openSettings()}
-    />
+  if (access === 'allowed') return <Viewfinder onTaken={setPhoto} onBroken={() => setBroken(true)} />;
+  if (access !== 'denied') {
+    return (
+      <CameraTrouble message={t('cameraAsking')} onChooseFile={onChooseFile}>
+        {access === 'unasked' && (
+          <CameraButton label={t('allowCamera')} icon="camera-outline" main onPress={askForAccess} />
+        )}
+      </CameraTrouble>
+    );
+  }
+  if (Platform.OS === 'web') return <CameraTrouble message={t('cameraDeniedBrowser')} onChooseFile={onChooseFile} />;
+  return (
+    <CameraTrouble message={t('cameraDenied')} onChooseFile={onChooseFile}>
+      <CameraButton label={t('openSettings')} icon="settings-outline" main onPress={() => Linking.openSettings()} />
+    </CameraTrouble>
   );
 }

@@ -1,5 +1,5 @@
-import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useRef, type KeyboardEvent, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { colors, radius, sizes } from '@/constants/theme';
 import { useDocumentText } from '@/i18n/documents';
 import type { Size } from '@/services/files/localFile';
@@ -11,7 +11,13 @@ interface Props {
   onChange: (crop: Crop) => void;
 }
 
-const spokenStep = 0.05;
+const step = 0.05;
+const arrows: Record<string, [number, number] | undefined> = {
+  ArrowLeft: [-step, 0],
+  ArrowRight: [step, 0],
+  ArrowUp: [0, -step],
+  ArrowDown: [0, step],
+};
 
 function Handle({ corner, crop, size, onChange }: Props & { corner: Corner }): ReactElement {
   const t = useDocumentText();
@@ -31,18 +37,23 @@ function Handle({ corner, crop, size, onChange }: Props & { corner: Corner }): R
     onChange(moveCorner(crop, corner, side === 'left' ? inward : -inward, end === 'top' ? inward : -inward));
   }
 
+  function onKeyDown({ key }: KeyboardEvent): void {
+    const move = arrows[key];
+    if (move) onChange(moveCorner(crop, corner, ...move));
+  }
+
   return (
     <View
       accessible
+      tabIndex={0}
+      {...(Platform.OS === 'web' && ({ onKeyDown } as object))}
       role="slider"
       aria-label={t(corner)}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(crop[side] * 100)}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        nudge(nativeEvent.actionName === 'increment' ? spokenStep : -spokenStep)
-      }
+      onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName === 'increment' ? step : -step)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={grab}

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/components/ui/announce';
 import { Text } from '@/components/ui/Text';
 import { sizes, space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
@@ -30,6 +31,7 @@ export function PhotoEditor({ taken, onRetake, onDone }: Props): ReactElement {
     setPhoto(await rotatePhoto(photo.uri, 90));
     setCrop(turnCrop(crop));
   });
+  useAnnouncement(edit.error && t('photoFailed'));
   // Handles reach half a touch target past the photo, and Android ignores touches outside their parent.
   const shown = room && fitWithin(photo, { width: room.width - sizes.touch, height: room.height - sizes.touch });
 

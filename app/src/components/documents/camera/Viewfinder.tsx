@@ -1,8 +1,10 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/components/ui/announce';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useDocumentText } from '@/i18n/documents';
@@ -34,6 +36,7 @@ export function Viewfinder({ onTaken, onBroken }: Props): ReactElement {
     setReady(true);
   }
 
+  useAnnouncement(shoot.error && t('photoFailed'));
   const disabled = !ready || shoot.busy;
 
   return (
@@ -54,24 +57,25 @@ export function Viewfinder({ onTaken, onBroken }: Props): ReactElement {
       </Text>
       <View style={styles.controls}>
         <View style={styles.side} />
-        <Pressable
-          role="button"
+        <Touchable
+          feedback="dim"
           aria-label={t('takePhoto')}
           disabled={disabled}
           onPress={() => shoot.run()}
-          style={({ pressed }) => [styles.shutter, (pressed || disabled) && styles.dimmed]}
+          style={[styles.shutter, disabled && styles.dimmed]}
         >
           <View style={styles.shutterFace} />
-        </Pressable>
-        <Pressable
+        </Touchable>
+        <Touchable
+          feedback="dim"
           role="switch"
           aria-label={t('torch')}
           aria-checked={torch}
           onPress={() => setTorch(!torch)}
-          style={({ pressed }) => [styles.side, torch && styles.lit, pressed && styles.dimmed]}
+          style={[styles.side, torch && styles.lit]}
         >
           <Icon name={torch ? 'flashlight' : 'flashlight-outline'} size={24} color={torch ? 'ink' : 'white'} />
-        </Pressable>
+        </Touchable>
       </View>
     </>
   );

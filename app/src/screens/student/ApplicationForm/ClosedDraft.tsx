@@ -1,14 +1,16 @@
-import { formatDay, periodState, type Period } from '@scholarship/domain';
+import { formatDay, nestForm, periodState, type Period } from '@scholarship/domain';
 import type { ReactElement, ReactNode } from 'react';
+import { AnswerSummary } from '@/components/application/AnswerSummary';
 import { DocumentList } from '@/components/documents/DocumentList';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { useFormText } from '@/i18n/form';
 import { useLanguage } from '@/i18n/language';
 import { serverNow } from '@/services/clock';
-import { DraftSummary } from './DraftSummary';
-import type { Attachments } from './Slots';
+import { useDraftValues } from '@/stores/drafts';
+import type { Attachments } from './attachments';
 
 interface ClosedDraftProps {
   foundationName: string;
@@ -18,9 +20,15 @@ interface ClosedDraftProps {
 }
 
 /** A draft outside its period's dates: readable, and editable again if the dates move. */
-export function ClosedDraft({ foundationName, period, attachments, action }: ClosedDraftProps): ReactElement {
+export function ClosedDraft({
+  foundationName,
+  period,
+  attachments: { documents },
+  action,
+}: ClosedDraftProps): ReactElement {
   const t = useFormText();
   const language = useLanguage();
+  const values = useDraftValues(period.id, (all) => all);
   const reason =
     periodState(period, serverNow()) === 'closed'
       ? { title: t('closed'), message: t('closedDetail', { day: formatDay(period.closesAt, language) }) }
@@ -31,11 +39,15 @@ export function ClosedDraft({ foundationName, period, attachments, action }: Clo
       title={period.title}
       subtitle={foundationName}
       action={action}
-      footer={<Button label={t('submit')} disabled onPress={() => undefined} />}
+      footer={<Button label={t('submit')} disabled />}
     >
       <Banner tone="warning" icon="lock-closed-outline" {...reason} />
-      <DraftSummary period={period} attachments={attachments} />
-      {attachments.documents.length > 0 && <DocumentList documents={attachments.documents} />}
+      <AnswerSummary form={nestForm(values)} renewal={period.type === 'continuation'} />
+      {documents.length > 0 && (
+        <Card title={t('documents')}>
+          <DocumentList documents={documents} />
+        </Card>
+      )}
     </Screen>
   );
 }

@@ -1,24 +1,30 @@
-import { docTypeName, documentsStep, neededDocTypes, nestForm, type Period } from '@scholarship/domain';
+import {
+  docTypeName,
+  documentPlace,
+  neededDocTypes,
+  nestForm,
+  type FormValues,
+  type Period,
+} from '@scholarship/domain';
 import type { ReactElement } from 'react';
 import { AnswerSummary } from '@/components/application/AnswerSummary';
-import { ChangeLink } from '@/components/application/ChangeLink';
 import { Card } from '@/components/ui/Card';
-import { Fact } from '@/components/ui/Fact';
 import { useFormText } from '@/i18n/form';
 import { useLanguage } from '@/i18n/language';
-import { useDraftValues } from '@/stores/drafts';
-import type { Attachments } from './Slots';
+import type { Attachments } from './attachments';
+import { ChangeRow } from './ChangeRow';
+import type { Place } from './context';
 
 interface DraftSummaryProps {
   period: Period;
+  values: FormValues;
   attachments: Attachments;
-  onChange?: (step: number) => void;
+  onChange: (place: Place) => void;
 }
 
-export function DraftSummary({ period, attachments, onChange }: DraftSummaryProps): ReactElement {
+export function DraftSummary({ period, values, attachments, onChange }: DraftSummaryProps): ReactElement {
   const t = useFormText();
   const language = useLanguage();
-  const values = useDraftValues(period.id, (all) => all);
   const docTypes = neededDocTypes(period);
 
   function describe(docType: string): string {
@@ -29,14 +35,21 @@ export function DraftSummary({ period, attachments, onChange }: DraftSummaryProp
 
   return (
     <>
-      <AnswerSummary form={nestForm(values)} renewal={period.type === 'continuation'} onChange={onChange} />
+      <AnswerSummary
+        form={nestForm(values)}
+        renewal={period.type === 'continuation'}
+        row={(answer) => <ChangeRow {...answer} onChange={onChange} />}
+      />
       {docTypes.length > 0 && (
-        <Card
-          title={t('documents')}
-          action={onChange && <ChangeLink title={t('documents')} onPress={() => onChange(documentsStep)} />}
-        >
+        <Card title={t('documents')}>
           {docTypes.map((docType) => (
-            <Fact key={docType} label={docTypeName(docType, language)} value={describe(docType)} />
+            <ChangeRow
+              key={docType}
+              {...documentPlace(period, docType)}
+              label={docTypeName(docType, language)}
+              value={describe(docType)}
+              onChange={onChange}
+            />
           ))}
         </Card>
       )}

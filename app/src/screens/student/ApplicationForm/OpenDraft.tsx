@@ -6,7 +6,7 @@ import { drafts } from '@/stores/drafts';
 import type { DraftSubject } from '@/stores/drafts/draft';
 import { ClosedDraft } from './ClosedDraft';
 import { DiscardDraft } from './DiscardDraft';
-import type { Attachments } from './Slots';
+import type { Attachments } from './attachments';
 import { Steps } from './Steps';
 
 interface OpenDraftProps extends DraftSubject {
@@ -44,7 +44,7 @@ export function OpenDraft({
     foundationName: foundation.name,
     period,
     attachments,
-    action: <DiscardDraft periodId={period.id} applicationId={applicationId} onDiscarded={onDiscarded} />,
+    action: <DiscardDraft periodId={period.id} onDiscarded={onDiscarded} />,
   };
   return periodState(period, now) === 'open' ? (
     <Steps {...shared} legal={detail?.legal ?? legal} />

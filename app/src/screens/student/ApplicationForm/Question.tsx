@@ -37,6 +37,7 @@ function Choice({ field }: { field: TextKey }): ReactElement {
       value={value}
       onChange={setValue}
       error={error}
+      quiet
     />
   );
 }
@@ -80,6 +81,7 @@ function BirthDate({ onNext }: { onNext?: () => void }): ReactElement {
       }}
       onBlur={() => setLeft(true)}
       error={error}
+      quiet={!left || !value}
       max={today}
       startAt={addDays(today, -typicalAgeDays)}
     />

@@ -1,6 +1,6 @@
 import { formatInstant, isOutsideIstanbul, type Application } from '@scholarship/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useFormText } from '@/i18n/form';
 import { useLanguage } from '@/i18n/language';
+import { Landing } from './Landing';
 import { Point } from './Point';
 
 interface ReceiptProps {
@@ -27,7 +28,7 @@ export function Receipt({ application, foundationName, onView, onDone }: Receipt
   const time = formatInstant(at, language);
   return (
     <Screen footer={<Button label={t('toDashboard')} onPress={onDone} />}>
-      <View role="alert" style={styles.head}>
+      <Landing label={t('submitted')} style={styles.head}>
         <Icon name="checkmark-circle" size={72} color="teal" />
         <Text variant="title" center>
           {t('submitted')}
@@ -35,7 +36,7 @@ export function Receipt({ application, foundationName, onView, onDone }: Receipt
         <Text color="secondary" center>
           {foundationName}
         </Text>
-      </View>
+      </Landing>
       <Card>
         <Fact label={t('reference')} value={application.reference ?? ''} />
         <Fact label={t('submittedAt')} value={isOutsideIstanbul(at) ? t('istanbulTime', { time }) : time} />

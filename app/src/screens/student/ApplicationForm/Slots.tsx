@@ -1,15 +1,8 @@
-import type { Document } from '@scholarship/domain';
 import type { ReactElement } from 'react';
 import { DocumentSlot } from '@/components/documents/DocumentSlot';
+import type { Attachments } from './attachments';
 import { useFormScope } from './context';
 import { Spot } from './Spot';
-
-export interface Attachments {
-  applicationId: string | undefined;
-  documents: Document[];
-  /** Known from the list of applications too, when the documents themselves are not on this device. */
-  attachedDocTypes: string[];
-}
 
 export function Slots({ docTypes, attachments }: { docTypes: string[]; attachments: Attachments }): ReactElement {
   const { flagged } = useFormScope();
@@ -22,7 +15,8 @@ export function Slots({ docTypes, attachments }: { docTypes: string[]; attachmen
             applicationId={applicationId}
             docType={docType}
             documents={documents}
-            missing={flagged && !attachedDocTypes.includes(docType)}
+            attached={attachedDocTypes.includes(docType)}
+            flagged={flagged}
           />
         </Spot>
       ))}

@@ -1,16 +1,25 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFormScope } from './context';
+import { moveFocus } from './moveFocus';
 
-/** A place in a step that a problem can lead to. */
-export function Spot({ field, children }: { field: string; children: ReactNode }): ReactElement {
+interface SpotProps {
+  field: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A place in a step that the student can be sent to. */
+export function Spot({ field, style, children }: SpotProps): ReactElement {
   const { target, reveal } = useFormScope();
   const view = useRef<View>(null);
   useEffect(() => {
-    if (target?.field === field && view.current) reveal(view.current);
+    if (target.field !== field || !view.current) return;
+    reveal(view.current, target.animated ?? false);
+    moveFocus(view.current);
   }, [target, field, reveal]);
   return (
-    <View ref={view} collapsable={false}>
+    <View ref={view} collapsable={false} style={style}>
       {children}
     </View>
   );

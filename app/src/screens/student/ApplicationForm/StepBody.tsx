@@ -15,9 +15,10 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useFormText } from '@/i18n/form';
 import { useLanguage } from '@/i18n/language';
+import { docTypesIn, type Attachments } from './attachments';
 import { inputs } from './inputs';
 import { Question } from './Question';
-import { Slots, type Attachments } from './Slots';
+import { Slots } from './Slots';
 import { Spot } from './Spot';
 import { Tick } from './Tick';
 
@@ -30,13 +31,18 @@ interface StepBodyProps {
 
 function DocumentsStep({ period, attachments }: Pick<StepBodyProps, 'period' | 'attachments'>): ReactElement {
   const t = useFormText();
-  const { applicationId, documents } = attachments;
-  const docTypes = period.requiredDocTypes.filter((docType) => period.type === 'new' || docType !== enrollmentDocType);
+  const { applicationId, attachedDocTypes } = attachments;
+  const docTypes = docTypesIn(documentsStep, period);
   if (docTypes.length === 0) return <EmptyState icon="checkmark-circle-outline" title={t('noDocuments')} />;
   return (
     <>
       <Text color="secondary">{t('documentsIntro')}</Text>
-      {applicationId && <ReuseDocuments applicationId={applicationId} docTypes={docTypes} documents={documents} />}
+      {applicationId && (
+        <ReuseDocuments
+          applicationId={applicationId}
+          docTypes={docTypes.filter((docType) => !attachedDocTypes.includes(docType))}
+        />
+      )}
       <Slots docTypes={docTypes} attachments={attachments} />
     </>
   );
@@ -47,9 +53,11 @@ export function StepBody({ step, period, attachments, onFocus }: StepBodyProps):
   const t = useFormText();
   const language = useLanguage();
   if (step.number === documentsStep) return <DocumentsStep period={period} attachments={attachments} />;
+  const renewing = period.type === 'continuation' && step.number === enrollmentStep;
   return (
     <>
       {step.fields.includes('contactPerson.name') && <Text color="secondary">{t('contactIntro')}</Text>}
+      {renewing && <Text color="secondary">{t('renewalIntro')}</Text>}
       {step.fields.map((field, index) => {
         const next = step.fields[index + 1];
         return (
@@ -58,7 +66,7 @@ export function StepBody({ step, period, attachments, onFocus }: StepBodyProps):
           </Spot>
         );
       })}
-      {period.type === 'continuation' && step.number === enrollmentStep && (
+      {renewing && (
         <Section title={t('enrollment')}>
           <Slots docTypes={[enrollmentDocType]} attachments={attachments} />
           <Tick

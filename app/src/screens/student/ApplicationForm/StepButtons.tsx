@@ -22,7 +22,7 @@ export function StepButtons({ onBack, children }: { onBack?: () => void; childre
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   back: { flexGrow: 1 },
   main: { flexGrow: 3, flexShrink: 1 },
 });

@@ -1,8 +1,9 @@
 import { formSteps } from '@scholarship/domain';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, sizes } from '@/constants/theme';
 import { useFormText } from '@/i18n/form';
 import { useLanguage } from '@/i18n/language';
@@ -26,13 +27,13 @@ export function Stepper({ current, incomplete, onSelect }: StepperProps): ReactE
         const complete = !incomplete.includes(number);
         const skipped = !complete && number < current;
         return (
-          <Pressable
+          <Touchable
             key={number}
             role="tab"
             aria-selected={selected}
             aria-label={t(complete ? 'stepComplete' : 'stepIncomplete', { step: number, title: title[language] })}
             onPress={() => onSelect(number)}
-            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+            style={styles.target}
           >
             <View
               style={[
@@ -54,7 +55,7 @@ export function Stepper({ current, incomplete, onSelect }: StepperProps): ReactE
                 </Text>
               )}
             </View>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>
@@ -81,7 +82,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  pressed: { backgroundColor: colors.hairline },
   circle: {
     width: circle,
     height: circle,

@@ -1,4 +1,4 @@
-import { fieldLabels, limits } from '@scholarship/domain';
+import { fieldLabels, formatNumber, limits } from '@scholarship/domain';
 import { useState, type ReactElement } from 'react';
 import { Field } from '@/components/ui/Field';
 import { useFormText } from '@/i18n/form';
@@ -20,16 +20,19 @@ export function TextQuestion({ field, onNext, onType }: TextQuestionProps): Reac
   const [value = '', setValue] = useAnswer(field);
   const [left, setLeft] = useState(value !== '');
   const error = useAnswerError(field, left);
-  const { hint, ...props } = inputs[field] ?? {};
+  const { hint, maxLength = limits.shortText, ...props } = inputs[field] ?? {};
+  // The input takes no more, and may just have cut off what was pasted.
+  const full = value.length >= maxLength;
 
   return (
     <Field
       ref={input}
       label={fieldLabels[field][language]}
       value={value}
-      hint={hint && t(hint)}
+      hint={full ? t('full', { most: formatNumber(maxLength, language) }) : hint && t(hint)}
       error={error}
-      maxLength={limits.shortText}
+      quiet={!left || !value}
+      maxLength={maxLength}
       onChangeText={(typed) => {
         setValue(typed);
         setLeft(false);

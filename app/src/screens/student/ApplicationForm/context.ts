@@ -1,18 +1,28 @@
-import { checkField, type FieldKey, type FormValues } from '@scholarship/domain';
+import { type FieldKey, type FormProblem, type FormValues } from '@scholarship/domain';
 import { createContext, useContext, useEffect, useRef, type RefObject } from 'react';
 import type { TextInput, View } from 'react-native';
 import { useLanguage } from '@/i18n/language';
 import { serverNow } from '@/services/clock';
 import { drafts, useDraftValues } from '@/stores/drafts';
+import { recheckField } from './problems';
+
+/** A field, a slot or a box, and the step that holds it. */
+export type Place = Pick<FormProblem, 'step' | 'field'>;
+
+/** Where the student was last sent: to a field, or to the top of the step. A new object sends them again. */
+export interface Target {
+  field?: string;
+  /** Scrolls there visibly, which suits a move within the step. */
+  animated?: boolean;
+}
 
 /** Holds no answers: each question reads its own from the store, so a keystroke renders that question alone. */
 export interface FormScope {
   periodId: string;
   /** Whether this step shows its errors, also for questions that were never touched. */
   flagged: boolean;
-  /** The question to bring into view. A new object asks again. */
-  target?: { field: string };
-  reveal(view: View): void;
+  target: Target;
+  reveal(view: View, animated: boolean): void;
 }
 
 export const FormContext = createContext<FormScope | null>(null);
@@ -28,7 +38,7 @@ export function useTargetFocus(key: FieldKey): RefObject<TextInput | null> {
   const { target } = useFormScope();
   const input = useRef<TextInput>(null);
   useEffect(() => {
-    if (target?.field === key) input.current?.focus();
+    if (target.field === key) input.current?.focus();
   }, [target, key]);
   return input;
 }
@@ -43,7 +53,7 @@ export function useAnswerError(key: FieldKey, left = false): string | undefined 
   const language = useLanguage();
   return useDraftValues(periodId, (values) => {
     if (!flagged && !(left && values[key])) return undefined;
-    const checked = checkField(key, values, serverNow());
+    const checked = recheckField(key, values, serverNow());
     return checked.ok ? undefined : checked.text[language];
   });
 }

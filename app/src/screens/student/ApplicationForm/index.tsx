@@ -62,19 +62,21 @@ export default function ApplicationForm({ navigation, route }: ScreenProps<'Appl
       />
     );
   }
-  if (loaded && foundation.data && !applications.loading) {
+  if (loaded && foundation.data && applications.data) {
     return (
       <Intro
         foundation={foundation.data}
         period={foundation.data.periods.find(({ id }) => id === periodId)}
-        applications={applications.data?.items ?? []}
+        applications={applications.data.items}
         onLeave={() => navigation.popTo('Foundation', { id: foundationId })}
       />
     );
   }
   return (
     <Screen back title={t('title')}>
-      <QueryState query={{ ...foundation, data: undefined }}>{() => null}</QueryState>
+      <QueryState query={{ ...(foundation.data ? applications : foundation), data: undefined }}>
+        {() => null}
+      </QueryState>
     </Screen>
   );
 }
