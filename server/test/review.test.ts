@@ -50,6 +50,25 @@ describe('the staff list', () => {
     expect((await list({ q: '%' })).total).toBe(0);
   });
 
+  test('pages through a search that hundreds match, in order', async () => {
+    const crowded = await scene();
+    await t.ctx.database.query(
+      `with students as (
+         insert into users (password_hash, role, full_name) select '', 'student', n from generate_series(100, 699) n
+         returning id, full_name)
+       insert into applications select (jsonb_populate_record(applications, jsonb_build_object('id', students.id,
+         'student_id', students.id, 'reference', full_name, 'name_key', full_name, 'search_key', 'ornek kopya'))).*
+       from applications, students where applications.id = $1`,
+      [crowded.rows[0].id],
+    );
+    const query = { q: 'kopya', sort: 'name', limit: 200 };
+    const first = await crowded.staff.api.listForReview({ query });
+    const second = await crowded.staff.api.listForReview({ query: { ...query, cursor: first.nextCursor } });
+    const references = [...first.items, ...second.items].map(({ reference }) => Number(reference));
+    expect(references).toEqual(Array.from({ length: 400 }, (_, n) => 100 + n));
+    expect([first.total, (await crowded.staff.api.listForReview({ query: { q: 'ornek' } })).total]).toEqual([600, 603]);
+  });
+
   test('never shows a draft or a whole national ID', async () => {
     expect(await list({ status: 'draft' })).toMatchObject({ total: 0, items: [] });
     expect((await list({ q: 'taslak' })).total).toBe(0);

@@ -30,19 +30,25 @@ export function reviewShape(foundationId: string, filter: ReviewFilter): Pick<Re
   };
 }
 
-export function reviewSql(foundationId: string, filter: ReviewFilter): ReviewSql {
+/**
+ * A search that matches many fills its page soonest by reading rows in order. With `fewMatch`, the matches are found
+ * first in the narrow search index, and only their rows are read.
+ */
+export function reviewSql(foundationId: string, filter: ReviewFilter, fewMatch = false): ReviewSql {
   const { shape, values } = reviewShape(foundationId, filter);
   const { key, order: usual } = sorts[filter.sort];
   const order = filter.order ?? usual;
   const ofFoundation = eq(applications.foundationId, sql.placeholder('foundationId'));
   const visible = and(ofFoundation, sql`${applications.status} <> 'draft'`);
   const patterns = sql`array(select json_array_elements_text(${sql.placeholder('patterns')}::text::json))`;
-  const matches = sql`select ${applications.id} from ${applications} where ${visible} and ${applications.searchKey} like all (${patterns})`;
+  const matches = sql`${applications.searchKey} like all (${patterns})`;
+  const amongMatches = sql`${applications.id} = any (array(select ${applications.id} from ${applications} where ${visible} and ${matches}))`;
+  const search = fewMatch ? amongMatches : matches;
   const where = and(
     visible,
     filter.periodId ? eq(applications.periodId, sql.placeholder('periodId')) : undefined,
     filter.status ? eq(applications.status, sql.placeholder('status')) : undefined,
-    values.patterns ? sql`${applications.id} = any (array(${matches}))` : undefined,
+    values.patterns ? search : undefined,
   );
   // The cursor is only an id: the sort keys never change after submission, and names stay out of URLs.
   const after = sql`${sql.placeholder('after')}::uuid`;

@@ -35,7 +35,15 @@ const row = sql<ApplicationRow>`(select row_to_json(shown) from (select
   ${applications.incomeKurus} / 100::float8 as "householdIncome") shown)`;
 
 type PageStatement = { execute: (values: Record<string, unknown>) => Promise<{ row: ApplicationRow }[]> };
-type ListForReview = (foundationId: string, query: RouteQuery<'listForReview'>) => Promise<ReviewPage>;
+type ListQuery = RouteQuery<'listForReview'>;
+type ListForReview = (foundationId: string, query: ListQuery) => Promise<ReviewPage>;
+
+const manyMatches = 500;
+
+function totalOf(counts: StatusCounts, { status }: ReviewFilter): number {
+  if (status === 'draft') return 0;
+  return status ? counts[status] : Object.values(counts).reduce((a, b) => a + b);
+}
 
 export function prepareReviewList(ctx: Context): ListForReview {
   const countsOf = ctx.db
@@ -48,22 +56,26 @@ export function prepareReviewList(ctx: Context): ListForReview {
     .prepare('review_counts');
   const pages = new Map<string, PageStatement>();
 
-  function pageStatement(name: string, foundationId: string, query: RouteQuery<'listForReview'>): PageStatement {
-    const { where, whereAfter, orderBy } = reviewSql(foundationId, query);
-    const statement = ctx.db
-      .select({ row })
-      .from(applications)
-      .where(query.cursor ? whereAfter : where)
-      .orderBy(...orderBy)
-      .limit(sql.placeholder('limit'))
-      .prepare(name);
-    pages.set(name, statement);
-    return statement;
+  async function rowsOf(foundationId: string, query: ListQuery, fewMatch: boolean): Promise<ApplicationRow[]> {
+    const { shape, values } = reviewShape(foundationId, query);
+    const name = `review_${shape}${query.cursor ? '_after' : ''}${fewMatch ? '_few' : ''}`;
+    let statement = pages.get(name);
+    if (!statement) {
+      const { where, whereAfter, orderBy } = reviewSql(foundationId, query, fewMatch);
+      statement = ctx.db
+        .select({ row })
+        .from(applications)
+        .where(query.cursor ? whereAfter : where)
+        .orderBy(...orderBy)
+        .limit(sql.placeholder('limit'))
+        .prepare(name);
+      pages.set(name, statement);
+    }
+    const rows = await statement.execute({ ...values, after: query.cursor, limit: query.limit + 1 });
+    return rows.map((found) => found.row);
   }
 
-  async function totalOf(foundationId: string, filter: ReviewFilter, counts: StatusCounts): Promise<number> {
-    if (filter.status === 'draft') return 0;
-    if (!filter.q) return filter.status ? counts[filter.status] : Object.values(counts).reduce((a, b) => a + b);
+  async function countMatches(foundationId: string, filter: ReviewFilter): Promise<number> {
     const { where, values } = reviewSql(foundationId, filter);
     const [found] = await ctx.db.select({ total: count() }).from(applications).where(where).execute(values);
     return found?.total ?? 0;
@@ -71,23 +83,13 @@ export function prepareReviewList(ctx: Context): ListForReview {
 
   return async (foundationId, query) => {
     if (query.cursor && !fields.id.safeParse(query.cursor).success) throw badCursor();
-    const { shape, values } = reviewShape(foundationId, query);
-    const name = `review_${shape}${query.cursor ? '_after' : ''}`;
-    const statement = pages.get(name) ?? pageStatement(name, foundationId, query);
+    const matching = query.q ? await countMatches(foundationId, query) : undefined;
     const [rows, countRows] = await Promise.all([
-      statement.execute({ ...values, after: query.cursor, limit: query.limit + 1 }),
+      rowsOf(foundationId, query, matching !== undefined && matching < manyMatches),
       countsOf.execute({ foundationId }),
     ]);
     const counts = sumCounts(countRows.filter(({ periodId }) => !query.periodId || periodId === query.periodId));
-    return {
-      ...pageOf(
-        rows.map((found) => found.row),
-        query.limit,
-        (last) => last.id,
-      ),
-      total: await totalOf(foundationId, query, counts),
-      counts,
-    };
+    return { ...pageOf(rows, query.limit, (last) => last.id), total: matching ?? totalOf(counts, query), counts };
   };
 }
 
