@@ -100,6 +100,15 @@ describe('notices', () => {
     expect((await page()).announcements.map(({ title }) => title)).toEqual(['İkinci', 'İlk']);
   });
 
+  test('a renewal period is announced to those who can renew, and not to mere followers', async () => {
+    const scholar = await t.student();
+    await approved(t, scholar, await openPeriod(t, staff), staff);
+    await student.api.followFoundation({ params });
+    await openPeriod(t, staff, { type: 'continuation' });
+    expect((await scholar.api.listNotices()).items[0].kind).toBe('period_opened');
+    expect(await kinds()).toEqual([]);
+  });
+
   test('a draft brings one three days and one day before, and when the deadline moves', async () => {
     const { id } = await openPeriod(t, staff, { closesAt: '2027-10-15' });
     await student.api.createApplication({ body: { periodId: id } });

@@ -11,7 +11,7 @@ export const periodNotOpen = (): Refusal =>
 
 export const notScholar = (): Refusal =>
   new Refusal(403, 'not_scholar', {
-    tr: 'Devam bursuna yalnızca bu vakfın daha önce onayladığı öğrenciler başvurabilir.',
+    tr: 'Burs yenilemeye yalnızca bu vakfın daha önce onayladığı öğrenciler başvurabilir.',
     en: 'Only students whom this foundation has approved before can renew.',
   });
 

@@ -1,4 +1,4 @@
-import { addDays, dayMs, istanbulDay, istanbulInstant } from '@scholarship/domain';
+import { addDays, dayMs, istanbulDay, istanbulInstant, type NoticeContent } from '@scholarship/domain';
 import { and, between, eq, gt, gte, lt, lte, notExists, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Tx } from '../db/database';
@@ -18,7 +18,22 @@ const notSent = (tx: Tx, onceKey: SQL): SQL =>
       .where(and(eq(notices.userId, applications.studentId), eq(notices.onceKey, onceKey))),
   );
 
-/** Tells followers of each period that is open and not yet announced. Setting the flag claims it for one process. */
+async function notifyScholars(ctx: Context, tx: Tx, foundationId: string, content: NoticeContent): Promise<void> {
+  const scholars = await tx
+    .selectDistinct({ userId: applications.studentId })
+    .from(applications)
+    .where(and(eq(applications.foundationId, foundationId), eq(applications.status, 'approved')));
+  await notify(
+    ctx,
+    tx,
+    scholars.map(({ userId }) => ({ userId, foundationId, content })),
+  );
+}
+
+/**
+ * Announces each newly open period: to followers or, for a renewal, to those who can renew. Setting the flag claims it
+ * for one process.
+ */
 export async function announceOpenings(ctx: Context, tx: Tx, periodId?: string): Promise<void> {
   const today = istanbulDay(ctx.now());
   const opened = await tx
@@ -33,8 +48,9 @@ export async function announceOpenings(ctx: Context, tx: Tx, periodId?: string):
       ),
     )
     .returning();
-  for (const { foundationId, title, closesAt } of opened) {
-    await notifyFollowers(ctx, tx, foundationId, { kind: 'period_opened', periodTitle: title, closesAt });
+  for (const { foundationId, type, title, closesAt } of opened) {
+    const tell = type === 'continuation' ? notifyScholars : notifyFollowers;
+    await tell(ctx, tx, foundationId, { kind: 'period_opened', periodTitle: title, closesAt });
   }
 }
 
