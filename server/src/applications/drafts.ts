@@ -1,9 +1,10 @@
 import { flattenForm, periodAction, type Application, type RouteBody } from '@scholarship/domain';
-import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Tx } from '../db/database';
 import { applications, type StampedFields } from '../db/schema/applications';
 import { documents } from '../db/schema/documents';
+import { periods } from '../db/schema/foundations';
 import { removeFiles } from '../documents/storage';
 import { findPeriod } from '../foundations/load';
 import type { Actor } from '../http/handler';
@@ -106,10 +107,11 @@ export async function untickInDrafts(
   box: 'consentAccepted' | 'declarationAccepted',
 ): Promise<void> {
   const unticked: StampedFields = { [box]: [false, ctx.now().getTime()] };
+  const ownPeriods = tx.select({ id: periods.id }).from(periods).where(eq(periods.foundationId, foundationId));
   await tx
     .update(applications)
     .set({ fields: sql`${applications.fields} || ${JSON.stringify(unticked)}::text::jsonb` })
-    .where(and(eq(applications.foundationId, foundationId), eq(applications.status, 'draft')));
+    .where(and(inArray(applications.periodId, ownPeriods), eq(applications.status, 'draft')));
 }
 
 /** Deletes applications with all their rows, and returns the files to remove once that is committed. */

@@ -2,9 +2,9 @@ import type { ApplicationEvent, EventDetail, EventKind, Status } from '@scholars
 import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db, Tx } from '../db/database';
+import { insertMany } from '../db/insertMany';
 import { applications, events } from '../db/schema/applications';
 import type { Actor } from '../http/handler';
-import { chunked } from './chunked';
 
 export interface NewEvent {
   applicationId: string;
@@ -15,9 +15,8 @@ export interface NewEvent {
 }
 
 export async function insertEvents(tx: Tx, actor: Actor, at: Date, entries: NewEvent[]): Promise<void> {
-  for (const chunk of chunked(entries)) {
-    await tx.insert(events).values(chunk.map((entry) => ({ ...entry, byUserId: actor.id, at })));
-  }
+  const rows = entries.map((entry) => ({ ...entry, detail: entry.detail ?? {}, byUserId: actor.id, at }));
+  if (rows.length) await tx.execute(insertMany(events, rows));
 }
 
 /** Adds timeline entries that are not status moves. */

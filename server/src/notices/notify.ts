@@ -1,8 +1,9 @@
 import type { NoticeContent, NoticeKind, NotificationSettings } from '@scholarship/domain';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { chunked } from '../applications/chunked';
 import type { Context } from '../context';
 import type { Tx } from '../db/database';
+import { insertMany } from '../db/insertMany';
 import { users } from '../db/schema/accounts';
 import { follows } from '../db/schema/foundations';
 import { notices } from '../db/schema/notices';
@@ -41,7 +42,7 @@ async function notifyChunk(ctx: Context, tx: Tx, chunk: NewNotice[]): Promise<vo
   const found = await tx
     .select({ id: users.id, email: users.email, language: users.language, settings: users.notifications })
     .from(users)
-    .where(and(inArray(users.id, userIds), isNull(users.deletedAt)));
+    .where(and(sql`${users.id} = any (${sql.param(userIds)}::uuid[])`, isNull(users.deletedAt)));
   const readers = new Map(found.map((user) => [user.id, user]));
   const wanted = chunk.filter(({ userId, content }) => {
     const [reader, setting] = [readers.get(userId), switches[content.kind]];
@@ -50,21 +51,23 @@ async function notifyChunk(ctx: Context, tx: Tx, chunk: NewNotice[]): Promise<vo
   if (!wanted.length) return;
 
   const createdAt = ctx.now();
-  const stored = await tx
-    .insert(notices)
-    .values(wanted.map((notice) => ({ ...notice, createdAt })))
-    .onConflictDoNothing()
-    .returning();
-  const mails = stored.flatMap(({ userId, content }) => {
+  const insert = insertMany(
+    notices,
+    wanted.map((notice) => ({ ...notice, createdAt })),
+  );
+  const { rows: stored } = await tx.execute<{ id: string; userId: string; kind: NoticeKind }>(
+    sql`${insert} on conflict do nothing returning id, user_id as "userId", content ->> 'kind' as kind`,
+  );
+  const mails = stored.flatMap(({ userId, kind }) => {
     const reader = readers.get(userId);
     if (!reader?.email || !reader.settings.mail) return [];
     return {
       to: reader.email,
       userId,
-      ...noticeMail(content.kind, `${ctx.config.publicUrl}/app/notices`, reader.language),
+      ...noticeMail(kind, `${ctx.config.publicUrl}/app/notices`, reader.language),
     };
   });
-  if (mails.length) await queueMail(ctx, tx, mails);
+  await queueMail(ctx, tx, mails);
   await ctx.bus.publish(tx, { type: 'notices', items: stored.map((notice) => [notice.userId, notice.id]) });
 }
 
