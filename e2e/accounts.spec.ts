@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { expect, signIn, test, testPassword } from './support';
+import { loseReply } from './support/lostReply';
 
 const newPassword = 'yeşil çay sekiz bardak';
 const newEmail = (): string => `${randomUUID()}@example.com`;
@@ -49,9 +50,8 @@ test('a reset takes the mailed code, and the national ID where an application ho
   const student = await demo.student();
   const { answers } = await demo.draft(student, await demo.period(staff));
   await page.goto('/app/');
-  await press(page, 'Forgot your password?');
-  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
   await fill(page, { 'E-mail': student.email });
+  await press(page, 'Forgot your password?');
   await press(page, 'Send code');
   await fill(page, { Code: await demo.mailed(student.email, /\b\d{6}\b/), 'New password': newPassword });
   await press(page, 'Set new password');
@@ -124,6 +124,56 @@ test('deleting an account first says what foundations keep, and leaves nothing i
   await expect(page.getByText('Your account was deleted.')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(student.user.id);
   await expect(demo.account(student.email)).rejects.toThrow();
+});
+
+test.describe('when the reply is lost', () => {
+  async function pressTwice(page: Page, name: string, path: string): Promise<void> {
+    await loseReply(page, path);
+    await press(page, name);
+    await expect(page.getByText('No connection')).toBeVisible();
+    await expect(page.getByText('Offline', { exact: true })).toHaveCount(0);
+    await press(page, name);
+  }
+
+  test('signing up again signs in', async ({ page }) => {
+    await page.goto('/app/sign-up');
+    await fill(page, { 'Full name': 'Işıl Deneme', 'E-mail': newEmail(), Password: testPassword });
+    await pressTwice(page, 'Create account', '/auth/signup');
+    await expect(tab(page, 'Dashboard')).toBeVisible();
+  });
+
+  test('setting the new password again signs in', async ({ page, demo }) => {
+    const { email } = await demo.student();
+    await page.goto('/app/reset');
+    await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+    await fill(page, { 'E-mail': email });
+    await press(page, 'Send code');
+    await fill(page, { Code: await demo.mailed(email, /\b\d{6}\b/), 'New password': newPassword });
+    await pressTwice(page, 'Set new password', '/auth/reset/confirm');
+    await expect(tab(page, 'Dashboard')).toBeVisible();
+  });
+
+  test('accepting the invitation again signs in', async ({ page, demo }) => {
+    const staffEmail = newEmail();
+    const { api } = await demo.account('moderator@example.com');
+    await api.createFoundation({ body: { name: `Örnek Vakıf ${randomUUID()}`, staffEmail } });
+    await page.goto(`/app/invite/${await demo.mailed(staffEmail, /\/invite\/([\w-]+)/)}`);
+    await fill(page, { 'Full name': 'Deneme Görevli', Password: testPassword });
+    await pressTwice(page, 'Accept invitation', '/auth/accept-invite');
+    await expect(tab(page, 'Periods')).toBeVisible();
+  });
+
+  test('a deletion still clears the browser', async ({ page, demo }) => {
+    const student = await demo.student();
+    await signIn(page, student);
+    await page.goto('/app/delete-account');
+    await expect(page.getByText('Erased at once')).toBeVisible();
+    await fill(page, { Password: testPassword });
+    await loseReply(page, '/me');
+    await press(page, 'Delete my account');
+    await expect(page.getByText(/Your data was erased from this device/)).toBeVisible();
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(student.user.id);
+  });
 });
 
 test('a notice arrives at once, counts as unread and opens its application', async ({ page, demo }) => {

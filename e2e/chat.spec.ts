@@ -5,7 +5,7 @@ async function enterGeneral(page, student) {
   await page.goto('/app/chat');
   await page.getByRole('button', { name: /General/ }).click();
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
-  await expect(page.getByRole('progressbar')).toBeHidden();
+  await expect(page.getByTestId('messages').or(page.getByText('Ask the first question.'))).toBeVisible();
 }
 
 const bubble = (page, text) => page.getByTestId('messages').getByText(text, { exact: true });
@@ -14,6 +14,7 @@ async function say(page, text) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
   await page.getByRole('button', { name: 'Send' }).click();
   await expect(bubble(page, text)).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('');
 }
 
 async function member(demo, page, nickname) {
@@ -51,7 +52,10 @@ test('Acceptance 12: after A blocks B, neither sees the other’s new messages i
   await member(demo, a, 'Kumru');
   await member(demo, b, 'Serçe');
   await say(b, 'before the block');
-  await bubble(a, 'before the block').click({ delay: 1000 });
+  await bubble(a, 'before the block').hover();
+  await a.mouse.down();
+  await expect(a.getByRole('button', { name: 'Block user' })).toBeVisible();
+  await a.mouse.up();
   await a.getByRole('button', { name: 'Block user' }).click();
   await a.getByRole('button', { name: 'Block', exact: true }).click();
   await expect(bubble(a, 'before the block')).toBeHidden();
@@ -79,7 +83,6 @@ test('a report hides the message at once, and a moderator’s suspension reaches
   await member(demo, author, 'Karga');
   await say(author, 'an unwanted advert');
   await say(page, 'a question');
-  await page.screenshot({ path: 'test-results/screens/room.png' });
   await page.getByRole('button', { name: 'Report or block Karga' }).click();
   await page.getByRole('button', { name: 'Report', exact: true }).click();
   await page.getByRole('button', { name: 'Spam' }).click();
@@ -88,7 +91,6 @@ test('a report hides the message at once, and a moderator’s suspension reaches
   await signIn(moderator, await demo.account('moderator@example.com'));
   await moderator.goto('/app/reports');
   await expect(moderator.getByText('an unwanted advert')).toBeVisible();
-  await moderator.screenshot({ path: 'test-results/screens/report.png' });
   await moderator.getByRole('button', { name: 'Suspend user' }).last().click();
   await expect(moderator.getByText('Suspend Karga?')).toBeVisible();
   await moderator.getByRole('button', { name: 'Suspend user' }).last().click();
@@ -113,6 +115,7 @@ test('a failed send keeps its text, and reconnecting catches up with no gap or d
 
   await page.context().setOffline(false);
   await expect(bubble(page, 'said meanwhile')).toHaveCount(1);
+  await expect(page.getByText('Reconnecting')).toBeHidden();
   await page.getByRole('button', { name: 'Send' }).click();
   await expect(bubble(other, 'typed while away')).toHaveCount(1);
   await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('');

@@ -3,6 +3,7 @@ import { addDays, formatDay, istanbulDay, istanbulInstant } from '@scholarship/d
 import type { Account } from '@scholarship/testing/scenes';
 import { readFile } from 'node:fs/promises';
 import { expect, signIn, test } from './support';
+import { loseReply } from './support/lostReply';
 
 const inDays = (days: number) => addDays(istanbulDay(Date.now()), days);
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
@@ -89,7 +90,33 @@ test('a shared link opens the foundation by way of Sign in, with hints from earl
   await expect(page.getByTestId('foundation-row')).toHaveText([new RegExp(second.foundation.name)]);
 });
 
-test('offline, the dashboard and the latest interview stay readable', async ({ page, context, demo }) => {
+test('a returning student’s dashboard is drawn from the device before any reply arrives', async ({ page, demo }) => {
+  const [{ staff, foundation }, student] = await Promise.all([demo.foundation(), demo.student()]);
+  const period = await demo.period(staff);
+  await invite(staff, (await demo.submitted(student, period)).id, 3, '14:00');
+  await signIn(page, student);
+  const card = page.getByTestId(`application-${period.id}`);
+  await expect(card).toBeVisible();
+
+  const held: string[] = [];
+  await page.route(
+    (url) => !url.pathname.startsWith('/app/'),
+    (route) => void held.push(new URL(route.request().url()).pathname),
+  );
+  await page.routeWebSocket('**/chat', () => undefined);
+  await page.reload();
+  await expect(card).toContainText(foundation.name);
+  await expect(shown(page, '14:00')).toBeVisible();
+  await expect.poll(() => held).toContain('/applications');
+  // A request that had timed out would have raised this banner.
+  await expect(shown(page, 'Offline')).toHaveCount(0);
+});
+
+test('offline, an application that was never opened is whole, with its latest interview', async ({
+  page,
+  context,
+  demo,
+}) => {
   const [{ staff, foundation }, student] = await Promise.all([demo.foundation(), demo.student()]);
   const period = await demo.period(staff);
   const { id } = await demo.submitted(student, period);
@@ -103,6 +130,7 @@ test('offline, the dashboard and the latest interview stay readable', async ({ p
   const card = page.getByTestId(`application-${period.id}`);
   const interview = page.getByTestId('interview');
   await expect(card).toContainText(foundation.name);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).toContain(id);
 
   await context.setOffline(true);
   await expect(shown(page, 'Offline')).toBeVisible();
@@ -111,10 +139,13 @@ test('offline, the dashboard and the latest interview stay readable', async ({ p
   await expect(interview).toContainText('Örnek Sokak 1, Ankara');
   await expect(interview).toContainText('Öğrenci kimliği');
   await expect(button(page, 'I’ll attend')).toBeDisabled();
+  await expect(page.getByTestId('timeline')).toContainText('Interview date set');
+  await expect(shown(page, another.answers.university!)).toBeVisible();
 
-  // The detail is now cached too, and then only the dashboard hears of the move.
+  // Only the dashboard hears of the move: the signal goes before the detail has loaded again.
+  await page.route(`${demo.url}/applications/${id}`, () => undefined);
   await context.setOffline(false);
-  await expect(page.getByTestId('timeline')).toBeVisible();
+  await expect(shown(page, 'Offline')).toHaveCount(0);
   await button(page, 'Back').click();
   await invite(staff, id, 4, '09:30', 'Kütüphane');
   await expect(shown(page, '09:30')).toBeVisible();
@@ -162,6 +193,47 @@ test('an invited student is warned of an overlap, declines, and follows a move a
   await first.staff.api.cancelInterview({ params: { id } });
   await expect(shown(page, /It was set for.*10:00[^]*A new date will follow/)).toBeVisible();
   await expect(page.getByTestId('interview')).toHaveCount(0);
+});
+
+test('a lost answer to an invitation still shows as given, and a move closes the dialog that declines', async ({
+  page,
+  demo,
+}) => {
+  const [{ staff }, student] = await Promise.all([demo.foundation(), demo.student()]);
+  const { id } = await demo.submitted(student, await demo.period(staff));
+  await invite(staff, id, 3, '14:00');
+  await signIn(page, student);
+  await shown(page, '14:00').click();
+  await loseReply(page, `/applications/${id}/interview/reply`);
+  await button(page, 'I’ll attend').click();
+  await expect(shown(page, 'You said you will attend')).toBeVisible();
+  await expect(page.getByTestId('interview')).not.toContainText('No connection');
+
+  await button(page, 'I can’t').click();
+  await page.getByLabel('Reason').fill('Sınavım var.');
+  await invite(staff, id, 4, '10:00');
+  await expect(page.getByLabel('Reason')).toBeHidden();
+  await button(page, 'I can’t').click();
+  await button(page, 'Send reply').click();
+  await expect(page.getByTestId('interview')).toContainText(/You said you can’t attend.*Sınavım var/);
+});
+
+test('a status change is announced on the open application, whose notices then count as read', async ({
+  page,
+  demo,
+}) => {
+  const [{ staff }, student] = await Promise.all([demo.foundation(), demo.student()]);
+  const period = await demo.period(staff);
+  const { id } = await demo.submitted(student, period);
+  const other = await demo.submitted(student, await demo.period(staff));
+  await signIn(page, student);
+  await page.getByTestId(`application-${period.id}`).click();
+  await expect(page.getByTestId('timeline')).toBeVisible();
+  await staff.api.changeStatus({ params: { id }, body: { from: 'submitted', to: 'under_review' } });
+
+  await expect(page.getByRole('status').filter({ hasText: 'is reading your application' })).toBeVisible();
+  const unread = async () => (await student.api.listNotices()).items.filter(({ readAt }) => !readAt);
+  await expect.poll(unread).toMatchObject([{ applicationId: other.id }]);
 });
 
 test('withdrawing asks first, and is final', async ({ page, demo }) => {

@@ -39,6 +39,8 @@ test.each([
   ['zeyitn', 'Zeytin'],
   ['cnar', 'Çınar'],
   ['egitim cinar', 'Çınar'],
+  ['egitm cnar', 'Çınar'],
+  ['zeytinvakfi', 'Zeytin'],
 ])('"%s" finds %s alone', (typed, name) => {
   expect(search(typed)).toEqual([name]);
 });
@@ -55,6 +57,27 @@ test.each([
   ['followed', ['İpek']],
 ])('the %s filter', (filter, names) => {
   expect(search('', filter)).toEqual(names);
+});
+
+test('a row leads with the period that anyone may apply to, though a renewal closes first', () => {
+  const both = foundation('Umut Vakfı', [
+    ['2026-10-01', '2026-10-20'],
+    ['2026-10-01', '2026-12-20'],
+  ]);
+  both.periods[0].type = 'continuation';
+  expect(indexDirectory([both], now)('', 'all')[0].period).toBe(both.periods[1]);
+});
+
+test('a search gives the same result whatever was typed before it', () => {
+  const word = fc.constantFrom('zeyitn', 'vakfi', 'egitim', 'cnar', 'umut', 'xqwj', 'i');
+  const query = fc.array(word, { maxLength: 3 }).map((words) => words.join(' '));
+  const used = indexDirectory(foundations, now);
+  fc.assert(
+    fc.property(query, (typed) => {
+      expect(used(typed, 'all')).toEqual(indexDirectory(foundations, now)(typed, 'all'));
+    }),
+    { seed: 3, numRuns: 100 },
+  );
 });
 
 test('a period stops leading the list at midnight in Istanbul', () => {

@@ -76,7 +76,7 @@ export const useChatText = defineText('chat', {
     reconnecting: 'Yeniden bağlanıyor',
     message: 'Mesaj',
     send: 'Gönder',
-    notSent: 'Gönderilemedi. Yazdığınız duruyor; bağlantı gelince yeniden gönderin.',
+    notSent: 'Mesajınız gönderilemedi. Bağlantı gelince yeniden deneyin.',
     earlier: 'Önceki mesajlar',
     optionsFor: '{{name}}: şikâyet et ya da engelle',
     report: 'Şikâyet et',

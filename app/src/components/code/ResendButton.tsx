@@ -2,6 +2,7 @@ import { epochMs, type Instant } from '@scholarship/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { toast } from '@/components/ui/overlays';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useAuthText } from '@/i18n/auth';
 import { serverNow } from '@/services/clock';
@@ -25,13 +26,11 @@ export function ResendButton({ resendAt, onResend }: Props): ReactElement {
     return () => clearInterval(timer);
   }, []);
 
+  if (seconds <= 0)
+    return <Button variant="text" label={t('resend')} busy={resend.busy} onPress={() => void resend.run()} />;
   return (
-    <Button
-      variant="text"
-      label={seconds > 0 ? t('resendIn', { count: seconds }) : t('resend')}
-      disabled={seconds > 0}
-      busy={resend.busy}
-      onPress={() => void resend.run()}
-    />
+    <Text variant="detail" center>
+      {t('resendIn', { count: seconds })}
+    </Text>
   );
 }

@@ -5,7 +5,6 @@ import { inputKinds } from '@/components/shell/inputKinds';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
-import { toast } from '@/components/ui/overlays';
 import { QueryState } from '@/components/ui/QueryState';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -15,8 +14,8 @@ import { useQuery } from '@/hooks/useQuery';
 import { useAuthText } from '@/i18n/auth';
 import { useLanguage } from '@/i18n/language';
 import { useProfileText } from '@/i18n/profile';
-import { api } from '@/services/api';
-import { useSession, wipeSession } from '@/stores/session';
+import { useSession } from '@/stores/session';
+import { useDeletion } from './useDeletion';
 
 function Retained({ applications }: { applications: RetainedApplication[] }): ReactElement {
   const t = useProfileText();
@@ -38,15 +37,9 @@ function Retained({ applications }: { applications: RetainedApplication[] }): Re
 export default function DeleteAccount(): ReactElement {
   const t = useProfileText();
   const auth = useAuthText();
-  const user = useSession((session) => session.user);
+  const student = useSession((session) => session.user?.role === 'student');
   const notice = useQuery('getDeletionNotice');
-  const student = user?.role === 'student';
-  const form = useForm('deleteMe', { password: '' }, async (body) => {
-    if (!user) return;
-    await api.deleteMe({ body });
-    await wipeSession(user.id);
-    toast(t('deleted'));
-  });
+  const form = useForm('deleteMe', { password: '' }, useDeletion());
 
   return (
     <Screen back title={t('deleteAccount')} width="column">

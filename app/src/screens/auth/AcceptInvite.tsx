@@ -1,5 +1,5 @@
 import type { InvitePreview } from '@scholarship/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { LanguageSwitch } from '@/components/shell/LanguageSwitch';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -38,16 +38,19 @@ export default function AcceptInvite({ route, navigation }: ScreenProps<'AcceptI
   const { token } = route.params;
   const user = useSession((session) => session.user);
   const query = useQuery('getInvite', { params: { token } });
+  // Accepting uses the invitation up. If that reply is lost, the form has to stay for another try.
+  const [invite, setInvite] = useState<InvitePreview>();
+  if (query.data && !invite) setInvite(query.data);
+  const gone = query.error?.status === 404 && (user || !invite) ? query.error : undefined;
   const signOut = useSignOut(() => openAfterSwitch(`/app/invite/${token}`));
   const detail =
-    query.data &&
-    t(query.data.role === 'staff' ? 'inviteStaff' : 'inviteModerator', { foundation: query.data.foundationName });
+    invite && t(invite.role === 'staff' ? 'inviteStaff' : 'inviteModerator', { foundation: invite.foundationName });
 
   return (
     <AuthPage back title={t('inviteTitle')} detail={detail}>
-      {query.error?.status === 404 ? (
+      {gone ? (
         <>
-          <Banner tone="danger" message={query.error.message} />
+          <Banner tone="danger" message={gone.message} />
           {!user && <Button label={t('signIn')} onPress={() => navigation.popTo('SignIn')} />}
         </>
       ) : user ? (
@@ -56,7 +59,9 @@ export default function AcceptInvite({ route, navigation }: ScreenProps<'AcceptI
           <Button label={profileText('signOut')} busy={signOut.busy} onPress={() => void signOut.run()} />
         </>
       ) : (
-        <QueryState query={query}>{(invite) => <InviteForm token={token} invite={invite} />}</QueryState>
+        <QueryState query={{ ...query, data: invite }}>
+          {(held) => <InviteForm token={token} invite={held} />}
+        </QueryState>
       )}
     </AuthPage>
   );

@@ -11,6 +11,7 @@ import { useAuthText } from '@/i18n/auth';
 import { api } from '@/services/api';
 import { serverNow } from '@/services/clock';
 import { AuthPage } from './AuthPage';
+import { useCarriedEmail } from './carriedEmail';
 import { useEntry } from './useEntry';
 
 const nextResendAt = (): number => serverNow().getTime() + codeRules.resendSeconds * 1000;
@@ -57,7 +58,7 @@ function NewPassword({ email, onBack }: { email: string; onBack: () => void }): 
 export default function ResetPassword(): ReactElement {
   const t = useAuthText();
   const [sentTo, setSentTo] = useState<string>();
-  const form = useForm('requestReset', { email: '' }, async (body) => {
+  const form = useForm('requestReset', { email: useCarriedEmail().email }, async (body) => {
     await api.requestReset({ body });
     setSentTo(body.email.trim());
   });

@@ -13,6 +13,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { api } from '@/services/api';
 import { startSession, useSession } from '@/stores/session';
 import { AuthPage } from './AuthPage';
+import { useCarriedEmail } from './carriedEmail';
 
 export default function SignIn({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
   const t = useAuthText();
@@ -21,6 +22,11 @@ export default function SignIn({ navigation, route }: ScreenProps<'SignIn'>): Re
   const form = useForm('signIn', { email: expired?.email ?? '', password: '' }, async (body) =>
     startSession(await api.signIn({ body })),
   );
+
+  function reset(): void {
+    useCarriedEmail.setState({ email: form.field('email').value });
+    navigation.navigate('ResetPassword');
+  }
 
   return (
     <AuthPage title={t('welcome')} detail={t('tagline')}>
@@ -47,7 +53,7 @@ export default function SignIn({ navigation, route }: ScreenProps<'SignIn'>): Re
       <Button label={t('signIn')} busy={form.busy} onPress={form.submit} />
       <View style={styles.others}>
         <Button variant="secondary" label={t('createAccount')} onPress={() => navigation.navigate('SignUp')} />
-        <Button variant="text" label={t('forgot')} onPress={() => navigation.navigate('ResetPassword')} />
+        <Button variant="text" label={t('forgot')} onPress={reset} />
       </View>
       <View style={styles.language}>
         <LanguageSwitch />

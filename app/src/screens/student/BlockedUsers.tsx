@@ -1,5 +1,6 @@
 import type { Block } from '@scholarship/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -23,14 +24,16 @@ function BlockedRow({ block, onLifted }: { block: Block; onLifted: () => Promise
       title={name}
       left={<Avatar name={name} size={40} />}
       right={
-        <Button
-          compact
-          variant="secondary"
-          label={t('unblock')}
-          accessibilityLabel={t('unblockName', { name })}
-          busy={unblock.busy}
-          onPress={() => void unblock.run()}
-        />
+        <View>
+          <Button
+            compact
+            variant="secondary"
+            label={t('unblock')}
+            accessibilityLabel={t('unblockName', { name })}
+            busy={unblock.busy}
+            onPress={() => void unblock.run()}
+          />
+        </View>
       }
     />
   );

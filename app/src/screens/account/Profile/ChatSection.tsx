@@ -19,10 +19,8 @@ export function ChatSection(): ReactElement {
 
   const leave = useAction(
     async () => {
-      if (
-        !(await confirm({ title: t('leaveTitle'), message: t('leaveMessage'), confirmLabel: t('leave'), danger: true }))
-      )
-        return;
+      const question = { title: t('leaveTitle'), message: t('leaveMessage'), confirmLabel: t('leave') };
+      if (!(await confirm({ ...question, danger: true }))) return;
       await api.leaveChat();
       setCached('getMembership', undefined, { member: null, pending: null });
       toast(t('left'));

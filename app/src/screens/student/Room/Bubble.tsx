@@ -22,6 +22,7 @@ export const Bubble = memo(function Bubble({ message, mine, onOptions }: BubbleP
   const [held, setHeld] = useState(false);
   const squeeze = useAnimatedStyle(() => ({ transform: [{ scale: withTiming(held ? 0.97 : 1) }] }));
   const longPress = Gesture.LongPress()
+    .withTestId(`hold-${message.id}`)
     .enabled(!mine)
     .runOnJS(true)
     .onBegin(() => setHeld(true))

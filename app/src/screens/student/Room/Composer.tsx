@@ -16,7 +16,7 @@ const oneRow = Platform.select({ web: 1 });
 const growing = Platform.select<object>({ web: { fieldSizing: 'content' } });
 
 /** The text stays in the box until the server has it. Sending the same text again reuses its id, so it is stored once. */
-export function Composer({ roomId }: { roomId: string }): ReactElement {
+export function Composer({ roomId, onSend }: { roomId: string; onSend: () => void }): ReactElement {
   const t = useChatText();
   const language = useLanguage();
   const [text, setText] = useState('');
@@ -52,6 +52,7 @@ export function Composer({ roomId }: { roomId: string }): ReactElement {
     if (!checked.success) return setFailure(faultsOf(checked.error)[0]?.text[language]);
     if (attempt.current?.text !== text) attempt.current = { text, clientId: randomId() };
     const left = socket.send({ type: 'message', roomId, ...attempt.current });
+    if (left) onSend();
     setWaiting(left);
     setFailure(left ? undefined : t('notSent'));
   }

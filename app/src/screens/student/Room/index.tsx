@@ -1,5 +1,5 @@
 import type { ChatMessage } from '@scholarship/domain';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Banner } from '@/components/ui/Banner';
@@ -26,6 +26,7 @@ export default function Room({ route }: ScreenProps<'Room'>): ReactElement {
   const { history, error, join, loadEarlier, hide } = useRoom(id);
   const connected = useSocketStatus() === 'open';
   const [chosen, setChosen] = useState<ChatMessage>();
+  const list = useRef<FlatList<ChatMessage>>(null);
 
   const earlier = history?.nextCursor ? (
     <View>
@@ -41,15 +42,17 @@ export default function Room({ route }: ScreenProps<'Room'>): ReactElement {
         scroll={false}
         title={room ? (room.universityName ?? t('general')) : t('title')}
         header={!connected && <Banner tone="warning" icon="sync-outline" message={t('reconnecting')} />}
-        footer={!error && <Composer roomId={id} />}
+        footer={!error && <Composer roomId={id} onSend={() => list.current?.scrollToOffset({ offset: 0 })} />}
       >
         {history && (history.items.length > 0 || earlier) ? (
           <FlatList
+            ref={list}
             testID="messages"
             inverted
             data={history.items}
             keyExtractor={(message) => message.id}
             renderItem={({ item }) => <Bubble message={item} mine={item.authorId === userId} onOptions={setChosen} />}
+            onEndReached={() => !loadEarlier.error && void loadEarlier.run()}
             ListFooterComponent={earlier}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.column}
