@@ -33,7 +33,7 @@ export interface SignedIn {
 }
 
 export interface InvitePreview {
-  role: Exclude<Role, 'student'>;
+  role: 'staff' | 'moderator';
   /** The only address that may accept it. Null for the first moderator, who chooses one. */
   email: string | null;
   foundationName: string | null;

@@ -1,4 +1,0 @@
-import { writeFileSync } from 'node:fs';
-import { describeApi } from '@scholarship/server/http/openapi';
-
-writeFileSync(new URL('../docs/openapi.json', import.meta.url), JSON.stringify(describeApi(), null, 2));
