@@ -12,6 +12,7 @@ import type { Foundation, Period } from './foundations';
 import type { Interview } from './interviews';
 import type { PaymentInstallment } from './payments';
 import { route, type Page, type SignedLink } from './route';
+import { seen } from './seen';
 
 export interface Application extends FormContent {
   id: string;
@@ -45,7 +46,13 @@ export interface OwnApplication extends Application {
 }
 
 export type EventKind =
-  'status' | 'interview_set' | 'interview_moved' | 'interview_cancelled' | 'document_requested' | 'document_added';
+  | 'status'
+  | 'interview_set'
+  | 'interview_moved'
+  | 'interview_cancelled'
+  | 'document_requested'
+  | 'document_request_withdrawn'
+  | 'document_added';
 
 export interface EventDetail {
   startsAt?: string;
@@ -180,7 +187,7 @@ export const applicationRoutes = {
     body: z.object({ from: z.enum(statuses), to: z.enum(statuses), note }),
   }),
   updateNotes: route<Application>()('PATCH', '/applications/:id/notes', {
-    body: z.object({ staffNote: note, internalNote: note }),
+    body: z.object({ staffNote: note, internalNote: note, seen }),
   }),
   // Public: the signed token is the permission.
   downloadExport: route()('GET', '/exports/:token'),

@@ -55,8 +55,9 @@ export const documentRoutes = {
   getDocumentLink: route<DocumentLink>()('GET', '/documents/:id/link'),
   // Public: the signed token is the permission.
   downloadDocument: route()('GET', '/files/:token'),
-  // Staff.
+  // Staff. A request can be withdrawn until a file answers it.
   requestDocument: route<DocumentRequest>()('POST', '/applications/:id/document-requests', {
     body: z.object({ docType: fields.shortText, reason: fields.longText }),
   }),
+  withdrawDocumentRequest: route()('DELETE', '/applications/:id/document-requests/:requestId'),
 };

@@ -8,6 +8,7 @@ import { periodTypes, type PeriodType } from '../periods';
 import type { StatusCounts } from '../status';
 import { fields, pageQuery, saying } from './fields';
 import { route, type Page } from './route';
+import { seen } from './seen';
 
 /** An empty legal text stands for the default: read them through `legalTexts`. */
 export interface Foundation extends LegalTexts {
@@ -128,13 +129,16 @@ export const foundationRoutes = {
   }),
   inviteFirstStaff: route()('POST', '/foundations/:id/invite', { body: z.object({ staffEmail: fields.email }) }),
   // Staff, at their own foundation. The logo is multipart, with one part named `file`.
-  updateFoundation: route<Foundation>()('PATCH', '/foundations/:id', { body: foundationEdit }),
+  updateFoundation: route<Foundation>()('PATCH', '/foundations/:id', { body: foundationEdit.extend({ seen }) }),
   uploadLogo: route<Foundation>()('POST', '/foundations/:id/logo'),
   listPeriods: route<Page<PeriodWithCounts>>()('GET', '/periods', { query: pageQuery }),
   createPeriod: route<Period>()('POST', '/periods', { body: periodInput }),
-  updatePeriod: route<Period>()('PATCH', '/periods/:id', { body: periodFields.partial() }),
+  updatePeriod: route<Period>()('PATCH', '/periods/:id', { body: periodFields.partial().extend({ seen }) }),
   deletePeriod: route()('DELETE', '/periods/:id'),
+  listAnnouncements: route<Page<Announcement>>()('GET', '/announcements', { query: pageQuery }),
   createAnnouncement: route<Announcement>()('POST', '/announcements', { body: announcementInput }),
-  updateAnnouncement: route<Announcement>()('PATCH', '/announcements/:id', { body: announcementInput.partial() }),
+  updateAnnouncement: route<Announcement>()('PATCH', '/announcements/:id', {
+    body: announcementInput.partial().extend({ seen }),
+  }),
   deleteAnnouncement: route()('DELETE', '/announcements/:id'),
 };

@@ -19,6 +19,7 @@ export * from './notices';
 export * from './payments';
 export * from './problems';
 export * from './route';
+export type { Seen } from './seen';
 
 /** Every route, in matching order: a fixed path comes before a pattern that would take it. */
 export const routes = {

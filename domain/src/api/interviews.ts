@@ -5,6 +5,7 @@ import { defaultInterviewMinutes, type Slot } from '../slots';
 import type { SubmittedStatus } from '../status';
 import { fields, pageQuery, saying } from './fields';
 import { route, type Page, type SignedLink } from './route';
+import { seen } from './seen';
 
 export type InterviewReply = 'attending' | 'declined';
 export type Attendance = 'attended' | 'absent';
@@ -98,7 +99,7 @@ const batch = <Item extends z.ZodType>(item: Item): z.ZodArray<Item> =>
 
 export const interviewRoutes = {
   // Staff. Setting one invites or moves; a double booking is allowed, and the app warns of it first.
-  setInterview: route<Interview>()('PUT', '/applications/:id/interview', { body: interviewInput }),
+  setInterview: route<Interview>()('PUT', '/applications/:id/interview', { body: interviewInput.extend({ seen }) }),
   cancelInterview: route()('DELETE', '/applications/:id/interview'),
   markAttendance: route<Interview>()('PUT', '/applications/:id/interview/attendance', {
     body: z.object({ attendance: z.enum(['attended', 'absent']).nullable() }),

@@ -11,7 +11,7 @@ export type NoticeContent =
   | { kind: 'interview_set' | 'interview_reminder'; startsAt: string; place: string }
   | { kind: 'interview_moved'; startsAt: string; place: string; previousStartsAt: string; previousPlace: string }
   | { kind: 'interview_cancelled'; startsAt: string }
-  | { kind: 'document_requested'; docType: string }
+  | { kind: 'document_requested' | 'document_request_withdrawn'; docType: string }
   | { kind: 'period_opened' | 'deadline_near' | 'deadline_moved'; periodTitle: string; closesAt: string }
   | { kind: 'announcement'; title: string };
 export type NoticeKind = NoticeContent['kind'];

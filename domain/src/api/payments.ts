@@ -3,6 +3,7 @@ import { limits } from '../limits';
 import { messages } from '../messages';
 import { fields, saying } from './fields';
 import { route, type Page } from './route';
+import { seen } from './seen';
 
 export const paymentStates = ['pending', 'paid'] as const;
 export type PaymentState = (typeof paymentStates)[number];
@@ -15,7 +16,8 @@ export interface PaymentInstallment {
   state: PaymentState;
 }
 
-export const scheduleInput = z.object({
+const scheduleInput = z.object({
+  seen,
   items: z
     .array(z.object({ month: fields.month, amount: fields.amount, state: z.enum(paymentStates).default('pending') }))
     .max(limits.paymentMonths)

@@ -12,6 +12,7 @@ import type { Context } from '../context';
 import { applications, type StoredApplication } from '../db/schema/applications';
 import type { Actor } from '../http/handler';
 import type { Refusal } from '../http/refusal';
+import { assertAsSeen } from '../http/seen';
 import { notify, noticeAbout } from '../notices/notify';
 import { lockApplication, lockApplications } from './load';
 import { moveAndNotify, moveOne } from './moves';
@@ -69,6 +70,7 @@ export const updateNotes = (
 ): Promise<Application> =>
   ctx.db.transaction(async (tx) => {
     const row = await lockApplication(tx, actor, id);
+    assertAsSeen(notes.seen, { staffNote: row.staffNote ?? '', internalNote: row.internalNote });
     const staffNote = notes.staffNote === undefined ? row.staffNote : notes.staffNote || null;
     const changed = staffNote !== row.staffNote;
     // The student sees `updatedAt`, so an internal note must not touch it.

@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import type { Handlers } from '../http/handler';
 import { linkTo, sendDocument } from './download';
 import { removeDocument } from './remove';
-import { requestDocument } from './request';
+import { requestDocument, withdrawRequest } from './request';
 import { reusableDocuments, reuseDocuments } from './reuse';
 import { uploadDocument } from './upload';
 
@@ -21,4 +21,5 @@ export const documentHandlers = (ctx: Context): Required<Pick<Handlers, keyof ty
   getDocumentLink: ({ actor, params, req }) => linkTo(ctx, actor, params.id, req),
   downloadDocument: ({ params, req, res }) => sendDocument(ctx, params.token, req, res),
   requestDocument: ({ actor, params, body }) => requestDocument(ctx, actor, params.id, body),
+  withdrawDocumentRequest: ({ actor, params }) => withdrawRequest(ctx, actor, params.id, params.requestId),
 });

@@ -1,13 +1,31 @@
 import { randomUUID } from 'node:crypto';
-import type { Announcement, RouteBody } from '@scholarship/domain';
-import { eq } from 'drizzle-orm';
+import type { Announcement, Page, RouteBody } from '@scholarship/domain';
+import { desc, eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import type { Tx } from '../db/database';
 import { announcements } from '../db/schema/foundations';
 import { assertOwnFoundation } from '../http/access';
 import type { Actor } from '../http/handler';
+import { offsetOf, offsetPage, type PageQuery } from '../http/paging';
 import { found } from '../http/refusal';
+import { assertAsSeen } from '../http/seen';
 import { notifyFollowers } from '../notices/notify';
 import { toAnnouncement } from './view';
+
+export async function listAnnouncements(
+  ctx: Context,
+  foundationId: string,
+  query: PageQuery,
+): Promise<Page<Announcement>> {
+  const rows = await ctx.db
+    .select()
+    .from(announcements)
+    .where(eq(announcements.foundationId, foundationId))
+    .orderBy(desc(announcements.publishedAt), announcements.id)
+    .limit(query.limit + 1)
+    .offset(offsetOf(query));
+  return offsetPage(rows.map(toAnnouncement), query);
+}
 
 export const createAnnouncement = (
   ctx: Context,
@@ -21,25 +39,28 @@ export const createAnnouncement = (
     return toAnnouncement(row);
   });
 
-async function findOwn(ctx: Context, actor: Actor, id: string): Promise<Announcement> {
-  const [row] = await ctx.db.select().from(announcements).where(eq(announcements.id, id));
+async function lockOwn(tx: Tx, actor: Actor, id: string): Promise<Announcement> {
+  const [row] = await tx.select().from(announcements).where(eq(announcements.id, id)).for('update');
   const announcement = toAnnouncement(found(row));
   assertOwnFoundation(actor, announcement.foundationId);
   return announcement;
 }
 
-export async function updateAnnouncement(
+export const updateAnnouncement = (
   ctx: Context,
   actor: Actor,
   id: string,
-  edit: RouteBody<'updateAnnouncement'>,
-): Promise<Announcement> {
-  const before = await findOwn(ctx, actor, id);
-  if (Object.keys(edit).length) await ctx.db.update(announcements).set(edit).where(eq(announcements.id, id));
-  return { ...before, ...edit };
-}
+  { seen, ...edit }: RouteBody<'updateAnnouncement'>,
+): Promise<Announcement> =>
+  ctx.db.transaction(async (tx) => {
+    const before = await lockOwn(tx, actor, id);
+    assertAsSeen(seen, before);
+    if (Object.keys(edit).length) await tx.update(announcements).set(edit).where(eq(announcements.id, id));
+    return { ...before, ...edit };
+  });
 
-export async function deleteAnnouncement(ctx: Context, actor: Actor, id: string): Promise<void> {
-  await findOwn(ctx, actor, id);
-  await ctx.db.delete(announcements).where(eq(announcements.id, id));
-}
+export const deleteAnnouncement = (ctx: Context, actor: Actor, id: string): Promise<void> =>
+  ctx.db.transaction(async (tx) => {
+    await lockOwn(tx, actor, id);
+    await tx.delete(announcements).where(eq(announcements.id, id));
+  });

@@ -21,6 +21,7 @@ import { assertOwnFoundation } from '../http/access';
 import type { Actor } from '../http/handler';
 import { offsetOf, offsetPage, type PageQuery } from '../http/paging';
 import { invalid, Refusal } from '../http/refusal';
+import { assertAsSeen } from '../http/seen';
 import { notify, noticeAbout } from '../notices/notify';
 import { announceOpenings } from '../notices/scheduled';
 import { findPeriod } from './load';
@@ -103,10 +104,11 @@ export const updatePeriod = (
   ctx: Context,
   actor: Actor,
   id: string,
-  { monthlyAmount, ...edit }: RouteBody<'updatePeriod'>,
+  { monthlyAmount, seen, ...edit }: RouteBody<'updatePeriod'>,
 ): Promise<Period> =>
   ctx.db.transaction(async (tx) => {
     const before = await lockOwnPeriod(tx, actor, id);
+    assertAsSeen(seen, toPeriod(before));
     const after = { ...before, ...edit };
     if (!closesAfterOpening(after)) throw invalid([{ field: 'closesAt', text: messages.closesBeforeOpens }]);
     if (after.type !== before.type) await assertUnused(tx, id);

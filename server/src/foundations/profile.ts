@@ -5,7 +5,8 @@ import { inviteFirstStaff } from '../accounts/invites';
 import { untickInDrafts } from '../applications/drafts';
 import type { Context } from '../context';
 import { follows, foundations, logos } from '../db/schema/foundations';
-import { invalid } from '../http/refusal';
+import { found, invalid } from '../http/refusal';
+import { assertAsSeen } from '../http/seen';
 import { findFoundation } from './load';
 import { logoUrlOf, type StoredFoundation } from './view';
 
@@ -36,11 +37,13 @@ const uploadInstead = {
 export const updateFoundation = (
   ctx: Context,
   id: string,
-  { logoUrl, ...edit }: RouteBody<'updateFoundation'>,
+  { logoUrl, seen, ...edit }: RouteBody<'updateFoundation'>,
   origin: string,
 ): Promise<StoredFoundation> =>
   ctx.db.transaction(async (tx) => {
-    const before = await findFoundation(tx, id);
+    const [row] = await tx.select().from(foundations).where(eq(foundations.id, id)).for('no key update');
+    const before = found(row);
+    assertAsSeen(seen, before);
     if (logoUrl && logoUrl !== logoUrlOf(before, origin)) throw invalid([{ field: 'logoUrl', text: uploadInstead }]);
     if (logoUrl === null) await tx.delete(logos).where(eq(logos.foundationId, id));
     const change = {

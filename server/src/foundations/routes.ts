@@ -2,7 +2,7 @@ import type { Context } from '../context';
 import { assertOwnFoundation, foundationOf } from '../http/access';
 import type { Handlers } from '../http/handler';
 import { originOf } from '../http/links';
-import { createAnnouncement, deleteAnnouncement, updateAnnouncement } from './announcements';
+import { createAnnouncement, deleteAnnouncement, listAnnouncements, updateAnnouncement } from './announcements';
 import { saveLogo, sendLogo } from './logo';
 import { createPeriod, deletePeriod, listPeriods, updatePeriod } from './periods';
 import { createFoundation, follow, inviteAgain, unfollow, updateFoundation } from './profile';
@@ -35,6 +35,7 @@ export const foundationHandlers = (ctx: Context) =>
     updatePeriod: ({ actor, params, body }) => updatePeriod(ctx, actor, params.id, body),
     deletePeriod: ({ actor, params }) => deletePeriod(ctx, actor, params.id),
 
+    listAnnouncements: ({ actor, query }) => listAnnouncements(ctx, foundationOf(actor), query),
     createAnnouncement: ({ actor, body }) => createAnnouncement(ctx, foundationOf(actor), body),
     updateAnnouncement: ({ actor, params, body }) => updateAnnouncement(ctx, actor, params.id, body),
     deleteAnnouncement: ({ actor, params }) => deleteAnnouncement(ctx, actor, params.id),

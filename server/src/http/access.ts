@@ -46,6 +46,7 @@ export const access: Record<RouteName, Rule> = {
   createPeriod: staff,
   updatePeriod: staff,
   deletePeriod: staff,
+  listAnnouncements: staff,
   createAnnouncement: staff,
   updateAnnouncement: staff,
   deleteAnnouncement: staff,
@@ -73,6 +74,7 @@ export const access: Record<RouteName, Rule> = {
   getDocumentLink: studentOrStaff,
   downloadDocument: 'public',
   requestDocument: staff,
+  withdrawDocumentRequest: staff,
 
   setInterview: staff,
   cancelInterview: staff,

@@ -1,5 +1,5 @@
 import { awaitsDecision, placeAndRoom, type Interview, type NoticeContent, type RouteBody } from '@scholarship/domain';
-import { getTableColumns, inArray, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { chunked } from '../applications/chunked';
 import { addEvents } from '../applications/events';
 import { lockApplication } from '../applications/load';
@@ -9,13 +9,14 @@ import type { Tx } from '../db/database';
 import type { StoredApplication } from '../db/schema/applications';
 import { interviews } from '../db/schema/interviews';
 import type { Actor } from '../http/handler';
+import { assertAsSeen } from '../http/seen';
 import { noticeAbout, notify } from '../notices/notify';
 import { refusals } from './refusals';
 import { toInterview, type StoredInterview } from './view';
 
-type Details = RouteBody<'setInterview'>;
+type Details = Omit<RouteBody<'setInterview'>, 'seen'>;
 
-export interface Invitation {
+interface Invitation {
   application: StoredApplication;
   details: Details;
 }
@@ -134,11 +135,18 @@ export async function book(ctx: Context, tx: Tx, actor: Actor, invitations: Invi
   return outcomes.map(({ row }) => row);
 }
 
-export const setInterview = (ctx: Context, actor: Actor, id: string, details: Details): Promise<Interview> =>
+export const setInterview = (
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  { seen, ...details }: RouteBody<'setInterview'>,
+): Promise<Interview> =>
   ctx.db.transaction(async (tx) => {
     await lockAgenda(tx, actor);
     const application = await lockApplication(tx, actor, id);
     if (details.startsAt <= ctx.now()) throw refusals.inThePast('startsAt');
+    const [held] = await tx.select().from(interviews).where(eq(interviews.applicationId, application.id));
+    assertAsSeen(seen, { sequence: held && !held.cancelled ? held.sequence : null });
     const [row] = await book(ctx, tx, actor, [{ application, details }]);
     return toInterview(row!);
   });

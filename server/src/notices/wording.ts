@@ -18,6 +18,7 @@ export const noticeTitles: Record<NoticeKind, Wording> = {
   interview_cancelled: { tr: 'Mülakatınız değişti', en: 'Your interview changed' },
   interview_reminder: { tr: 'Mülakatınız yaklaşıyor', en: 'Your interview is coming up' },
   document_requested: { tr: 'Sizden bir belge isteniyor', en: 'A document is requested' },
+  document_request_withdrawn: { tr: 'Belge isteği geri alındı', en: 'A document request was withdrawn' },
   period_opened: { tr: 'Başvurular açıldı', en: 'Applications are open' },
   deadline_near: { tr: 'Taslağınızın son günü yaklaşıyor', en: 'Your draft’s deadline is near' },
   deadline_moved: { tr: 'Son başvuru günü değişti', en: 'A deadline has moved' },
@@ -46,10 +47,12 @@ export function noticeBody(content: NoticeContent, language: Language): string {
       );
     case 'document_requested':
       return docTypeName(content.docType, language);
+    case 'document_request_withdrawn':
+      return say('Artık istenmiyor: ', 'No longer needed: ') + docTypeName(content.docType, language);
     case 'period_opened':
     case 'deadline_near':
     case 'deadline_moved':
-      return `${content.periodTitle} · ${say('Son gün', 'Last day')}: ${formatDay(content.closesAt, language)}`;
+      return `${content.periodTitle} · ${say('Son gün', 'Deadline')}: ${formatDay(content.closesAt, language)}`;
     case 'announcement':
       return content.title;
   }

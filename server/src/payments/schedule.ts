@@ -8,6 +8,7 @@ import { periods } from '../db/schema/foundations';
 import { payments } from '../db/schema/payments';
 import type { Actor } from '../http/handler';
 import { Refusal } from '../http/refusal';
+import { assertAsSeen } from '../http/seen';
 
 /** Gives each newly approved application its period's default schedule. */
 export async function createSchedules(tx: Tx, approved: Pick<StoredApplication, 'id' | 'periodId'>[]): Promise<void> {
@@ -38,7 +39,7 @@ export const replaceSchedule = (
   ctx: Context,
   actor: Actor,
   id: string,
-  { items }: RouteBody<'replacePayments'>,
+  { items, seen }: RouteBody<'replacePayments'>,
 ): Promise<PaymentInstallment[]> =>
   ctx.db.transaction(async (tx) => {
     const { id: applicationId, status } = await lockApplication(tx, actor, id);
@@ -48,6 +49,7 @@ export const replaceSchedule = (
         en: 'The payment schedule can be edited only once the application is approved.',
       });
     }
+    assertAsSeen(seen, { items: await paymentsOf(tx, applicationId) });
     await tx.delete(payments).where(
       and(
         eq(payments.applicationId, applicationId),
