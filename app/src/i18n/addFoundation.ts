@@ -8,7 +8,7 @@ export const useAddFoundationText = defineText('addFoundation', {
     staffEmail: 'Staff e-mail',
     staffEmailHint: 'The invitation works once, for {{count}} days.',
     add: 'Add and invite',
-    invited: 'The invitation for {{name}} was mailed to {{email}}.',
+    invited: 'The invitation for {{name}} was sent to {{email}}.',
     existing: 'Foundations',
     inviteAgainAt: 'Invite again: {{name}}',
     send: 'Send invitation',
@@ -19,7 +19,7 @@ export const useAddFoundationText = defineText('addFoundation', {
   tr: {
     title: 'Vakıf ekle',
     detail: 'Vakfın ilk görevlisi sayfayı doldurur ve diğer görevlileri davet eder.',
-    name: 'Vakfın adı',
+    name: 'Vakıf adı',
     staffEmail: 'Görevlinin e-postası',
     staffEmailHint: 'Davet tek kullanımlıktır ve {{count}} gün geçerlidir.',
     add: 'Ekle ve davet et',

@@ -1,6 +1,5 @@
 import type { RouteInput, SelectedApplication } from '@scholarship/domain';
 import { create } from 'zustand';
-import { invalidate } from './cache';
 import { useSession } from './session';
 
 export type ListFilter = NonNullable<RouteInput<'selectApplications'>['query']>;
@@ -34,8 +33,4 @@ export function toggleSelected(application: SelectedApplication): void {
 
 export function setQueue(queue: ReviewQueue): void {
   useReviewWork.setState({ queue });
-}
-
-export function reloadReviewData(): void {
-  invalidate('getApplication', 'listForReview', 'listPeriods', 'getAgendaOverview', 'listAgenda');
 }

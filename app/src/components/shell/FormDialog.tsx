@@ -9,23 +9,35 @@ import { FormFailure } from './FormFailure';
 interface Props {
   title: string;
   submitLabel?: string;
+  danger?: boolean;
+  disabled?: boolean;
+  wide?: boolean;
   form: Pick<Form<string>, 'submit' | 'busy' | 'message' | 'dirty'>;
   onClose: () => void;
   children: ReactNode;
 }
 
-export function FormDialog({ title, submitLabel, form, onClose, children }: Props): ReactElement {
+/** A failure stands beside the button, because the field at fault may be scrolled out of sight. */
+export function FormDialog({ submitLabel, danger, disabled, form, onClose, ...dialog }: Props): ReactElement {
   const t = useCommonText();
   const guard = useDiscardGuard(form.dirty);
   return (
     <Dialog
+      {...dialog}
       visible
-      title={title}
       onClose={() => guard(onClose)}
-      footer={<Button label={submitLabel ?? t('save')} busy={form.busy} onPress={form.submit} />}
-    >
-      {children}
-      <FormFailure message={form.message} />
-    </Dialog>
+      footer={
+        <>
+          <FormFailure message={form.message} />
+          <Button
+            label={submitLabel ?? t('save')}
+            variant={danger ? 'danger' : 'primary'}
+            disabled={disabled}
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    />
   );
 }

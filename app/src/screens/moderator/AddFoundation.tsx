@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { FormDialog } from '@/components/shell/FormDialog';
 import { FormFailure } from '@/components/shell/FormFailure';
 import { inputKinds } from '@/components/shell/inputKinds';
+import { MoreButton } from '@/components/shell/MoreButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -19,7 +20,6 @@ import { Text } from '@/components/ui/Text';
 import { useForm } from '@/hooks/useForm';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useAddFoundationText } from '@/i18n/addFoundation';
-import { useCommonText } from '@/i18n/common';
 import { api } from '@/services/api';
 import { invalidate } from '@/stores/cache';
 
@@ -40,7 +40,6 @@ function InviteAgain({ foundation, onClose }: { foundation: Foundation; onClose:
 
 export default function AddFoundation(): ReactElement {
   const t = useAddFoundationText();
-  const common = useCommonText();
   const foundations = usePagedQuery('listFoundations');
   const [inviting, setInviting] = useState<Foundation>();
   const form = useForm('createFoundation', { name: '', staffEmail: '' }, async (body, clear) => {
@@ -87,14 +86,7 @@ export default function AddFoundation(): ReactElement {
             </View>
           )}
         </QueryState>
-        {foundations.hasMore && (
-          <Button
-            variant="text"
-            label={common('loadMore')}
-            busy={foundations.loadingMore}
-            onPress={foundations.loadMore}
-          />
-        )}
+        <MoreButton list={foundations} />
       </Section>
       {inviting && <InviteAgain foundation={inviting} onClose={() => setInviting(undefined)} />}
     </Screen>

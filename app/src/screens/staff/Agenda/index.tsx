@@ -1,6 +1,6 @@
 import { formatDay, istanbulDay, limits, type AgendaEntry } from '@scholarship/domain';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
+import { MoreButton } from '@/components/shell/MoreButton';
 import { FilterChips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/ListScreen';
@@ -100,16 +100,14 @@ export default function Agenda({ navigation, route }: ScreenProps<'Agenda'>): Re
             {() => !list.hasMore && <EmptyState icon="checkmark-done-outline" title={t('noneLikeThis')} />}
           </QueryState>
         ),
-        ListFooterComponent: list.hasMore ? (
-          <Button label={common('loadMore')} variant="text" busy={list.loadingMore} onPress={list.loadMore} />
-        ) : null,
+        ListFooterComponent: <MoreButton list={list} />,
       }}
     >
       {moving && (
         <InterviewDialog
           applicationId={moving.applicationId}
           name={moving.fullName}
-          interview={moving}
+          interview={list.items.find(({ applicationId }) => applicationId === moving.applicationId) ?? moving}
           onClose={() => setMoving(undefined)}
         />
       )}

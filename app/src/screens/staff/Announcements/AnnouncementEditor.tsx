@@ -1,15 +1,13 @@
 import { announcementInput, type Announcement } from '@scholarship/domain';
 import type { ReactElement } from 'react';
-import { EditorDialog } from '@/components/manage/EditorDialog';
-import { readInput } from '@/components/manage/readInput';
+import { FormDialog } from '@/components/shell/FormDialog';
 import { Field } from '@/components/ui/Field';
-import { toast } from '@/components/ui/overlays';
-import { useAction } from '@/hooks/useAction';
 import { useEdits } from '@/hooks/useEdits';
 import { useCommonText } from '@/i18n/common';
 import { useManageText } from '@/i18n/manage';
 import { api } from '@/services/api';
-import { invalidate } from '@/stores/cache';
+import { readInput } from '../editing/readInput';
+import { useStaffForm } from '../editing/useStaffForm';
 
 export function AnnouncementEditor({
   announcement,
@@ -25,25 +23,23 @@ export function AnnouncementEditor({
     body: announcement?.body ?? '',
   });
 
-  const save = useAction(async () => {
+  const form = useStaffForm({ dirty, saved: announcement }, async (seen) => {
     const body = readInput(announcementInput, values);
     if (!announcement) await api.createAnnouncement({ body });
-    else if (dirty) await api.updateAnnouncement({ params: { id: announcement.id }, body: changed });
-    invalidate('getFoundation');
-    toast(announcement ? common('saved') : t('announcementPublished'));
+    else await api.updateAnnouncement({ params: { id: announcement.id }, body: { ...changed, seen: seen(changed) } });
     onClose();
+    return announcement ? common('saved') : t('announcementPublished');
   });
 
   return (
-    <EditorDialog
+    <FormDialog
       wide
       title={t(announcement ? 'editAnnouncement' : 'newAnnouncement')}
-      saveLabel={announcement ? common('save') : t('publish')}
-      save={save}
-      dirty={dirty}
+      submitLabel={announcement ? common('save') : t('publish')}
+      form={form}
       onClose={onClose}
     >
-      <Field label={t('title')} value={values.title} onChangeText={set('title')} error={save.problems.title} />
+      <Field label={t('title')} value={values.title} onChangeText={set('title')} error={form.problems.title} />
       <Field
         multiline
         numberOfLines={8}
@@ -51,8 +47,8 @@ export function AnnouncementEditor({
         hint={t(announcement ? 'editAnnouncementHint' : 'newAnnouncementHint')}
         value={values.body}
         onChangeText={set('body')}
-        error={save.problems.body}
+        error={form.problems.body}
       />
-    </EditorDialog>
+    </FormDialog>
   );
 }

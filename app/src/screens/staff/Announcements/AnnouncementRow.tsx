@@ -1,6 +1,5 @@
 import { formatInstant, type Announcement } from '@scholarship/domain';
 import type { ReactElement } from 'react';
-import { useRemoval } from '@/components/manage/useRemoval';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -8,6 +7,7 @@ import { useCommonText } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
 import { useManageText } from '@/i18n/manage';
 import { api } from '@/services/api';
+import { useRemoval } from '../editing/useStaffAction';
 
 export function AnnouncementRow({
   announcement: { id, title, body, publishedAt },
@@ -27,7 +27,6 @@ export function AnnouncementRow({
     },
     remove: () => api.deleteAnnouncement({ params: { id } }),
     done: t('announcementDeleted'),
-    stale: ['getFoundation'],
   });
 
   return (

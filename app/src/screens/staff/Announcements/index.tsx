@@ -1,17 +1,18 @@
 import type { Announcement } from '@scholarship/domain';
 import { useState, type ReactElement } from 'react';
-import { NewButton } from '@/components/manage/NewButton';
+import { MoreButton } from '@/components/shell/MoreButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useOwnFoundation } from '@/hooks/useOwnFoundation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useManageText } from '@/i18n/manage';
+import { NewButton } from '../editing/NewButton';
 import { AnnouncementEditor } from './AnnouncementEditor';
 import { AnnouncementRow } from './AnnouncementRow';
 
 export default function Announcements(): ReactElement {
   const t = useManageText();
-  const query = useOwnFoundation();
+  const query = usePagedQuery('listAnnouncements');
   const [editing, setEditing] = useState<{ announcement?: Announcement }>();
   const create = (): void => setEditing({});
 
@@ -23,8 +24,8 @@ export default function Announcements(): ReactElement {
       onRefresh={query.refresh}
     >
       <QueryState query={query}>
-        {({ announcements }) =>
-          announcements.length === 0 ? (
+        {({ items }) =>
+          items.length === 0 ? (
             <EmptyState
               icon="megaphone-outline"
               title={t('noAnnouncements')}
@@ -32,7 +33,7 @@ export default function Announcements(): ReactElement {
               action={{ label: t('firstAnnouncement'), onPress: create }}
             />
           ) : (
-            announcements.map((announcement) => (
+            items.map((announcement) => (
               <AnnouncementRow
                 key={announcement.id}
                 announcement={announcement}
@@ -42,7 +43,13 @@ export default function Announcements(): ReactElement {
           )
         }
       </QueryState>
-      {editing && <AnnouncementEditor {...editing} onClose={() => setEditing(undefined)} />}
+      <MoreButton list={query} />
+      {editing && (
+        <AnnouncementEditor
+          announcement={query.items.find(({ id }) => id === editing.announcement?.id) ?? editing.announcement}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </Screen>
   );
 }

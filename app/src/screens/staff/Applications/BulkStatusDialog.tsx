@@ -9,20 +9,19 @@ import {
   type Status,
 } from '@scholarship/domain';
 import { useState, type ReactElement } from 'react';
+import { FormDialog } from '@/components/shell/FormDialog';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/Chips';
-import { Dialog } from '@/components/ui/Dialog';
-import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { useCommonText } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
 import { useReviewText } from '@/i18n/review';
 import { api } from '@/services/api';
 import { setSelection } from '@/stores/review';
-import { FormDialog } from '../reviewing/FormDialog';
-import { useStaffAction } from '../reviewing/useStaffAction';
+import { useStaffForm } from '../editing/useStaffForm';
+import { StatusNoteField } from '../reviewing/StatusNoteField';
 
 interface BulkProps {
   applications: SelectedApplication[];
@@ -71,30 +70,32 @@ export function BulkStatusDialog({ applications, onClose }: BulkProps): ReactEle
   const count = applications.filter(({ status }) => pathTo(status, to, 'staff')).length;
   const counted = { count, n: formatNumber(count, language), status: statusLabels[to][language] };
 
-  const send = useStaffAction(async () => {
+  const send = useStaffForm({ dirty: note !== '' }, async () => {
     const items = applications.map(({ id, status }) => ({ id, from: status }));
     setResults((await api.changeStatuses({ body: { items, to, note } })).results);
     setSelection([]);
   });
 
+  // The same dialog goes on to show the results: iOS drops a modal that opens while another is closing.
   if (results) {
-    const title = t('bulkDone', { done: results.filter(({ ok }) => ok).length, n: results.length });
     return (
-      <Dialog visible title={title} onClose={onClose} footer={<Button label={common('done')} onPress={onClose} />}>
+      <FormDialog
+        title={t('bulkDone', { done: results.filter(({ ok }) => ok).length, n: results.length })}
+        submitLabel={common('done')}
+        form={{ ...send, dirty: false, submit: onClose }}
+        onClose={onClose}
+      >
         <Report applications={applications} results={results} />
-      </Dialog>
+      </FormDialog>
     );
   }
   return (
     <FormDialog
       title={t('changeStatus')}
-      dirty={note !== ''}
-      action={send}
-      submit={{
-        label: t('bulkConfirm', counted),
-        variant: to === 'rejected' ? 'danger' : 'primary',
-        disabled: count === 0,
-      }}
+      submitLabel={t('bulkConfirm', counted)}
+      danger={to === 'rejected'}
+      disabled={count === 0}
+      form={send}
       onClose={onClose}
     >
       <ChoiceChips
@@ -113,15 +114,7 @@ export function BulkStatusDialog({ applications, onClose }: BulkProps): ReactEle
       {count < applications.length && (
         <Banner tone="neutral" message={t('bulkLeft', { n: applications.length - count })} />
       )}
-      <Field
-        label={t('staffNote')}
-        hint={t('staffNoteHint')}
-        optional
-        multiline
-        value={note}
-        error={send.problems.note}
-        onChangeText={setNote}
-      />
+      <StatusNoteField value={note} error={send.problems.note} onChangeText={setNote} />
     </FormDialog>
   );
 }

@@ -8,6 +8,7 @@ import {
 } from '@scholarship/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MoreButton } from '@/components/shell/MoreButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -164,9 +165,7 @@ export default function Applications({ navigation, route }: ScreenProps<'Applica
         renderItem: ({ item }) => <ApplicantRow row={item} onOpen={open} />,
         ListHeaderComponent: header,
         ListEmptyComponent: <QueryState query={list}>{() => nothing}</QueryState>,
-        ListFooterComponent: list.hasMore ? (
-          <Button label={common('loadMore')} variant="text" busy={list.loadingMore} onPress={list.loadMore} />
-        ) : null,
+        ListFooterComponent: <MoreButton list={list} />,
       }}
     >
       {changing && <BulkStatusDialog applications={changing} onClose={() => setChanging(undefined)} />}

@@ -1,7 +1,8 @@
 import { formatDay, inviteDays, istanbulDay, type Colleague, type PendingInvite } from '@scholarship/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useRemoval } from '@/components/manage/useRemoval';
+import { FormFailure } from '@/components/shell/FormFailure';
+import { inputKinds } from '@/components/shell/inputKinds';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -11,7 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { toast } from '@/components/ui/overlays';
 import { QueryState } from '@/components/ui/QueryState';
 import { Row } from '@/components/ui/Row';
-import { useAction } from '@/hooks/useAction';
+import { useForm } from '@/hooks/useForm';
 import { useQuery } from '@/hooks/useQuery';
 import { useCommonText } from '@/i18n/common';
 import { useFoundationInfoText } from '@/i18n/foundationInfo';
@@ -19,6 +20,7 @@ import { useLanguage } from '@/i18n/language';
 import { api } from '@/services/api';
 import { invalidate } from '@/stores/cache';
 import { useSession } from '@/stores/session';
+import { useRemoval } from '../editing/useStaffAction';
 
 function ColleagueRow({ colleague: { id, fullName, email } }: { colleague: Colleague }): ReactElement {
   const t = useFoundationInfoText();
@@ -32,7 +34,6 @@ function ColleagueRow({ colleague: { id, fullName, email } }: { colleague: Colle
     },
     remove: () => api.removeColleague({ params: { id } }),
     done: t('colleagueRemoved'),
-    stale: ['listColleagues'],
   });
   return (
     <Row
@@ -62,7 +63,6 @@ function InviteRow({ invite: { id, email, expiresAt } }: { invite: PendingInvite
     question: { title: t('revokeTitle'), message: t('revokeMessage', { email }), confirmLabel: t('revoke') },
     remove: () => api.revokeInvite({ params: { id } }),
     done: t('revoked'),
-    stale: ['listColleagues'],
   });
   return (
     <Row
@@ -77,12 +77,11 @@ function InviteRow({ invite: { id, email, expiresAt } }: { invite: PendingInvite
 export function Colleagues(): ReactElement {
   const t = useFoundationInfoText();
   const query = useQuery('listColleagues');
-  const [email, setEmail] = useState('');
-  const invite = useAction(async () => {
-    const sent = await api.inviteColleague({ body: { email } });
-    setEmail('');
+  const invite = useForm('inviteColleague', { email: '' }, async (body, clear) => {
+    const { email } = await api.inviteColleague({ body });
+    clear();
     invalidate('listColleagues');
-    toast(t('invited', { email: sent.email }));
+    toast(t('invited', { email }));
   });
 
   return (
@@ -105,15 +104,12 @@ export function Colleagues(): ReactElement {
         <Field
           label={t('inviteEmail')}
           hint={t('inviteHint', { days: inviteDays })}
-          keyboardType="email-address"
-          autoCapitalize="none"
-          autoCorrect={false}
-          value={email}
-          onChangeText={setEmail}
-          onSubmitEditing={() => invite.run()}
-          error={invite.problems.email ?? invite.error?.message}
+          {...inputKinds.email}
+          autoComplete="off"
+          {...invite.field('email')}
         />
-        <Button compact label={t('invite')} busy={invite.busy} onPress={invite.run} />
+        <FormFailure message={invite.message} />
+        <Button compact label={t('invite')} busy={invite.busy} onPress={invite.submit} />
       </Card>
     </>
   );

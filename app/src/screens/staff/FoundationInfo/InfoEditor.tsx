@@ -1,14 +1,12 @@
 import type { FoundationPage } from '@scholarship/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import { FoundationProfile } from '@/components/foundation/FoundationProfile';
-import { SaveFailure } from '@/components/manage/SaveFailure';
+import { FormFailure } from '@/components/shell/FormFailure';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { toast } from '@/components/ui/overlays';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
-import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useEdits } from '@/hooks/useEdits';
 import { useCommonText } from '@/i18n/common';
@@ -16,6 +14,7 @@ import { useFoundationInfoText } from '@/i18n/foundationInfo';
 import type { TabNavigation } from '@/navigation/types';
 import { api } from '@/services/api';
 import { setCached } from '@/stores/cache';
+import { useStaffForm } from '../editing/useStaffForm';
 import { Colleagues } from './Colleagues';
 import { LegalFields, PageFields } from './InfoFields';
 import { infoOf, pageFields, readInfo } from './infoForm';
@@ -37,18 +36,21 @@ export function InfoEditor({
   const [part, setPart] = useState<(typeof parts)[number]>('page');
   const [previewing, setPreviewing] = useState(false);
 
-  const save = useAction(
-    async () => {
-      const params = { id: foundation.id };
-      const saved = await api.updateFoundation({ params, body: readInfo(form.changed) });
-      setCached('getFoundation', { params }, { ...foundation, ...saved });
-      form.forget(form.values);
-      toast(common('saved'));
-    },
+  const save = useStaffForm(
     {
+      dirty: form.dirty,
+      saved: foundation,
       onError: ({ problems: [first] }) => {
         if (first) setPart(pageFields.some((field) => field === first.field) ? 'page' : 'legal');
       },
+    },
+    async (seen) => {
+      const params = { id: foundation.id };
+      const changes = readInfo(form.changed);
+      const saved = await api.updateFoundation({ params, body: { ...changes, seen: seen(changes) } });
+      setCached('getFoundation', { params }, { ...foundation, ...saved });
+      form.forget(form.values);
+      return common('saved');
     },
   );
 
@@ -80,8 +82,8 @@ export function InfoEditor({
       footer={
         form.dirty && (
           <>
-            <SaveFailure error={save.error} />
-            <Button label={common('save')} busy={save.busy} onPress={save.run} />
+            <FormFailure message={save.message} />
+            <Button label={common('save')} busy={save.busy} onPress={save.submit} />
           </>
         )
       }

@@ -1,39 +1,35 @@
 import type { Foundation } from '@scholarship/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRemoval } from '@/components/manage/useRemoval';
+import { FormFailure } from '@/components/shell/FormFailure';
 import { Avatar } from '@/components/ui/Avatar';
-import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { toast } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { useAction } from '@/hooks/useAction';
 import { useCommonText } from '@/i18n/common';
 import { useFoundationInfoText } from '@/i18n/foundationInfo';
 import { api, pathOf } from '@/services/api';
 import { discardFile } from '@/services/files/disk';
 import { pickFile } from '@/services/files/pickFile';
 import { uploadFile } from '@/services/files/uploadFile';
-import { invalidate } from '@/stores/cache';
+import { useRemoval } from '../editing/useStaffAction';
+import { useStaffForm } from '../editing/useStaffForm';
 
 export function LogoCard({ foundation: { id, name, logoUrl } }: { foundation: Foundation }): ReactElement {
   const t = useFoundationInfoText();
   const common = useCommonText();
 
-  const upload = useAction(async () => {
+  const upload = useStaffForm({ dirty: false }, async () => {
     const file = await pickFile('image');
     if (!file) return;
     await uploadFile({ path: pathOf('uploadLogo', { params: { id } }), file }).finally(() => discardFile(file.uri));
-    invalidate('getFoundation');
-    toast(t('logoSaved'));
+    return t('logoSaved');
   });
   const removal = useRemoval({
     question: { title: t('removeLogoTitle'), message: t('removeLogoMessage'), confirmLabel: common('remove') },
     remove: () => api.updateFoundation({ params: { id }, body: { logoUrl: null } }),
     done: t('logoRemoved'),
-    stale: ['getFoundation'],
   });
 
   return (
@@ -48,13 +44,13 @@ export function LogoCard({ foundation: { id, name, logoUrl } }: { foundation: Fo
               variant="secondary"
               label={t(logoUrl ? 'changeLogo' : 'addLogo')}
               busy={upload.busy}
-              onPress={upload.run}
+              onPress={upload.submit}
             />
             {logoUrl && <Button compact variant="dangerText" label={common('remove')} onPress={removal.run} />}
           </ButtonRow>
         </View>
       </View>
-      {upload.error && <Banner tone="danger" message={upload.error.message} />}
+      <FormFailure message={upload.message} />
     </Card>
   );
 }

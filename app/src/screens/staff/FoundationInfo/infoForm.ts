@@ -1,5 +1,5 @@
 import { foundationEdit, tidyLine, type Foundation, type RouteBody } from '@scholarship/domain';
-import { readInput } from '@/components/manage/readInput';
+import { readInput } from '../editing/readInput';
 
 export const pageFields = [
   'name',

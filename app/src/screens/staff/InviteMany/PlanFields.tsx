@@ -4,12 +4,12 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { MultiChips } from '@/components/ui/Chips';
 import { DateField, type PickedFieldProps } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { Section } from '@/components/ui/Section';
 import { TimeField } from '@/components/ui/TimeField';
 import { useNow } from '@/hooks/useNow';
 import { useAgendaText } from '@/i18n/agenda';
 import { useLanguage } from '@/i18n/language';
-import { Pair } from '../reviewing/Pair';
 import { VenueFields } from '../reviewing/VenueFields';
 import type { PlanForm } from './plan';
 
@@ -61,16 +61,16 @@ export function PlanFields({ form, problems, onChange }: PlanFieldsProps): React
           onChange={(days) => onChange({ days })}
         />
         <DateField label={t('otherDay')} optional min={today} value={typedDay} onChange={typeDay} />
-        <Pair least={130}>
+        <FieldRow least={130}>
           <TimeField {...time('startTime', t('from'))} hint={t('istanbul')} />
           <TimeField {...time('endTime', t('until'))} />
-        </Pair>
+        </FieldRow>
         <Checkbox label={t('pause')} checked={form.paused} onChange={(paused) => onChange({ paused })} />
         {form.paused && (
-          <Pair least={130}>
+          <FieldRow least={130}>
             <TimeField {...time('pauseStart', t('pauseFrom'), 'pause.startTime')} />
             <TimeField {...time('pauseEnd', t('pauseUntil'), 'pause.endTime')} />
-          </Pair>
+          </FieldRow>
         )}
         <Field
           label={t('length')}

@@ -1,8 +1,10 @@
 import { formatDay, istanbulDay, istanbulTime, type InterviewPreview, type InterviewVenue } from '@scholarship/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { FormFailure } from '@/components/shell/FormFailure';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -10,8 +12,7 @@ import { space } from '@/constants/theme';
 import { useAgendaText } from '@/i18n/agenda';
 import { useLanguage } from '@/i18n/language';
 import { api } from '@/services/api';
-import { Pair } from '../reviewing/Pair';
-import { useStaffAction } from '../reviewing/useStaffAction';
+import { useStaffForm } from '../editing/useStaffForm';
 
 export interface Proposal extends InterviewPreview {
   venue: InterviewVenue;
@@ -31,7 +32,7 @@ export function Preview({
 }: PreviewProps): ReactElement {
   const t = useAgendaText();
   const language = useLanguage();
-  const send = useStaffAction(async () => {
+  const send = useStaffForm({ dirty: true }, async () => {
     const { invited } = await api.inviteMany({
       body: {
         ...venue,
@@ -50,16 +51,16 @@ export function Preview({
       width="column"
       footer={
         <>
-          {send.error && <Banner tone="danger" message={send.error.message} />}
-          <Pair>
+          <FormFailure message={send.error?.message} />
+          <FieldRow least={150}>
             <Button label={t('changePlan')} variant="secondary" onPress={onBack} />
             <Button
               label={t('send', { count: assignments.length + missing })}
               disabled={missing > 0}
               busy={send.busy}
-              onPress={send.run}
+              onPress={send.submit}
             />
-          </Pair>
+          </FieldRow>
         </>
       }
       list={{

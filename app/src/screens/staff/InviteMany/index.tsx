@@ -1,19 +1,19 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { awaitsDecision } from '@scholarship/domain';
 import { useEffect, useState, type ReactElement } from 'react';
+import { FormFailure } from '@/components/shell/FormFailure';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { toast } from '@/components/ui/overlays';
 import { Screen } from '@/components/ui/Screen';
-import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useAgendaText } from '@/i18n/agenda';
 import type { ScreenProps } from '@/navigation/types';
 import { api } from '@/services/api';
 import { setSelection, useReviewWork } from '@/stores/review';
-import { Failure } from '../reviewing/FormDialog';
+import { useStaffForm } from '../editing/useStaffForm';
 import { blankPlan, readPlan } from './plan';
 import { PlanFields } from './PlanFields';
 import { Preview, type Proposal } from './Preview';
@@ -41,7 +41,7 @@ export default function InviteMany({ navigation }: ScreenProps<'InviteMany'>): R
     if (sentFor) navigation.popTo('Tabs', { screen: 'Agenda', params: { day: sentFor } });
   }, [navigation, sentFor]);
 
-  const preview = useAction(async () => {
+  const preview = useStaffForm({ dirty: unsent }, async () => {
     const { plan, venue } = readPlan(form);
     const slots = await api.previewInterviews({ body: { applicationIds: applicants.map(({ id }) => id), plan } });
     setProposal({ ...slots, venue, durationMinutes: plan.slotMinutes });
@@ -74,8 +74,8 @@ export default function InviteMany({ navigation }: ScreenProps<'InviteMany'>): R
       width="column"
       footer={
         <>
-          <Failure error={preview.error} />
-          <Button label={t('preview')} busy={preview.busy} onPress={preview.run} />
+          <FormFailure message={preview.message} />
+          <Button label={t('preview')} busy={preview.busy} onPress={preview.submit} />
         </>
       }
     >

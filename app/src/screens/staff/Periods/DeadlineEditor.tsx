@@ -1,17 +1,14 @@
 import { addDays, formatDay, parseDate, type Period } from '@scholarship/domain';
 import { useState, type ReactElement } from 'react';
-import { EditorDialog } from '@/components/manage/EditorDialog';
+import { FormDialog } from '@/components/shell/FormDialog';
 import { Banner } from '@/components/ui/Banner';
 import { ChoiceChips } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
-import { toast } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
-import { useAction } from '@/hooks/useAction';
-import { useCommonText } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
 import { useManageText } from '@/i18n/manage';
 import { api } from '@/services/api';
-import { invalidate } from '@/stores/cache';
+import { useStaffForm } from '../editing/useStaffForm';
 
 export function DeadlineEditor({
   period,
@@ -23,27 +20,19 @@ export function DeadlineEditor({
   onClose: () => void;
 }): ReactElement {
   const t = useManageText();
-  const common = useCommonText();
   const language = useLanguage();
   const [closesAt, setClosesAt] = useState(period.closesAt);
   const from = period.closesAt > today ? period.closesAt : today;
   const day = parseDate(closesAt);
 
-  const save = useAction(async () => {
-    const saved = await api.updatePeriod({ params: { id: period.id }, body: { closesAt } });
-    invalidate('listPeriods', 'getFoundation');
-    toast(t('deadlineSaved', { day: formatDay(saved.closesAt, language) }));
+  const form = useStaffForm({ dirty: closesAt !== period.closesAt, saved: period }, async (seen) => {
+    const saved = await api.updatePeriod({ params: { id: period.id }, body: { closesAt, seen: seen({ closesAt }) } });
     onClose();
+    return t('deadlineSaved', { day: formatDay(saved.closesAt, language) });
   });
 
   return (
-    <EditorDialog
-      title={t('extendTitle')}
-      saveLabel={common('save')}
-      save={save}
-      dirty={closesAt !== period.closesAt}
-      onClose={onClose}
-    >
+    <FormDialog title={t('extendTitle')} form={form} onClose={onClose}>
       <Text color="secondary">
         {t('extendDetail', { title: period.title, day: formatDay(period.closesAt, language) })}
       </Text>
@@ -59,9 +48,9 @@ export function DeadlineEditor({
         min={period.opensAt}
         value={closesAt}
         onChange={setClosesAt}
-        error={save.problems.closesAt}
+        error={form.problems.closesAt}
       />
       {day.ok && day.value < today && period.closesAt >= today && <Banner tone="warning" message={t('closesNow')} />}
-    </EditorDialog>
+    </FormDialog>
   );
 }

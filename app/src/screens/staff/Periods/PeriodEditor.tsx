@@ -4,71 +4,69 @@ import {
   formatMonth,
   limits,
   parseCount,
-  parseMonth,
   periodTypes,
   type Period,
 } from '@scholarship/domain';
 import type { ReactElement } from 'react';
-import { EditorDialog } from '@/components/manage/EditorDialog';
+import { FormDialog } from '@/components/shell/FormDialog';
 import { ChoiceChips, MultiChips } from '@/components/ui/Chips';
-import { DateField, punctuatedKeypad } from '@/components/ui/DateField';
+import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { FieldRow } from '@/components/ui/FieldRow';
-import { toast } from '@/components/ui/overlays';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useAction } from '@/hooks/useAction';
 import { useEdits } from '@/hooks/useEdits';
 import { useCommonText } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
 import { useManageText } from '@/i18n/manage';
 import { api } from '@/services/api';
-import { invalidate } from '@/stores/cache';
+import { useStaffForm } from '../editing/useStaffForm';
 import { DocumentChoice } from './DocumentChoice';
+import { MonthField } from './MonthField';
 import { changesBetween, firstMonthOf, readPeriod, type PeriodForm } from './periodForm';
 
 interface PeriodEditorProps {
   start: PeriodForm;
   /** Absent for a new period. */
   period?: Period;
+  today: string;
   knownDocTypes: string[];
   onClose: () => void;
 }
 
-export function PeriodEditor({ start, period, knownDocTypes, onClose }: PeriodEditorProps): ReactElement {
+export function PeriodEditor({ start, period, today, knownDocTypes, onClose }: PeriodEditorProps): ReactElement {
   const t = useManageText();
   const common = useCommonText();
   const language = useLanguage();
   const form = useEdits(start);
   const { values, set } = form;
 
-  const save = useAction(async () => {
+  const save = useStaffForm({ dirty: form.dirty, saved: period }, async (seen) => {
     const body = readPeriod(values);
-    if (period) await api.updatePeriod({ params: { id: period.id }, body: changesBetween(readPeriod(start), body) });
-    else await api.createPeriod({ body });
-    invalidate('listPeriods', 'getFoundation');
-    toast(period ? common('saved') : t('periodPublished'));
+    if (period) {
+      const changes = changesBetween(readPeriod(start), body);
+      await api.updatePeriod({ params: { id: period.id }, body: { ...changes, seen: seen(changes) } });
+    } else await api.createPeriod({ body });
     onClose();
+    return period ? common('saved') : t('periodPublished');
   });
   const { problems } = save;
 
-  const first = parseMonth(firstMonthOf(values));
+  const first = firstMonthOf(values, today);
   const months = parseCount(values.paymentMonths, 1, limits.paymentMonths);
-  const paymentSpan =
-    first.ok && months.ok
-      ? t('paymentSpan', {
-          from: formatMonth(first.value, language),
-          to: formatMonth(addMonths(first.value, months.value - 1), language),
-        })
-      : undefined;
+  const paymentSpan = months.ok
+    ? t('paymentSpan', {
+        from: formatMonth(first, language),
+        to: formatMonth(addMonths(first, months.value - 1), language),
+      })
+    : undefined;
 
   return (
-    <EditorDialog
+    <FormDialog
       wide
       title={t(period ? 'editPeriod' : 'newPeriod')}
-      saveLabel={period ? common('save') : t('publish')}
-      save={save}
-      dirty={form.dirty}
+      submitLabel={period ? common('save') : t('publish')}
+      form={save}
       onClose={onClose}
     >
       <Field
@@ -113,12 +111,10 @@ export function PeriodEditor({ start, period, knownDocTypes, onClose }: PeriodEd
             onChangeText={set('monthlyAmount')}
             error={problems.monthlyAmount}
           />
-          <Field
+          <MonthField
             label={t('firstPaymentMonth')}
-            placeholder={t('monthPattern')}
-            keyboardType={punctuatedKeypad}
-            value={firstMonthOf(values)}
-            onChangeText={set('firstPaymentMonth')}
+            value={first}
+            onChange={set('firstPaymentMonth')}
             error={problems.firstPaymentMonth}
           />
           <Field
@@ -145,7 +141,7 @@ export function PeriodEditor({ start, period, knownDocTypes, onClose }: PeriodEd
             keyboardType="decimal-pad"
             value={values.minGpa}
             onChangeText={set('minGpa')}
-            error={problems['hints.minGpa']}
+            error={problems['hints.minGpa'] ?? problems.hints}
           />
           <Field
             optional
@@ -165,6 +161,6 @@ export function PeriodEditor({ start, period, knownDocTypes, onClose }: PeriodEd
           onChange={set('classYears')}
         />
       </Section>
-    </EditorDialog>
+    </FormDialog>
   );
 }

@@ -12,7 +12,6 @@ import {
 } from '@scholarship/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRemoval } from '@/components/manage/useRemoval';
 import { Badge } from '@/components/ui/Badge';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -25,6 +24,7 @@ import { useCommonText } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
 import { useManageText } from '@/i18n/manage';
 import { api } from '@/services/api';
+import { useRemoval } from '../editing/useStaffAction';
 
 interface PeriodSummaryProps {
   period: PeriodWithCounts;
@@ -54,7 +54,6 @@ export function PeriodSummary({ period, now, onEdit, onExtend, onCopy, onOpen }:
     },
     remove: () => api.deletePeriod({ params: { id: period.id } }),
     done: t('periodDeleted'),
-    stale: ['listPeriods', 'getFoundation'],
   });
 
   return (

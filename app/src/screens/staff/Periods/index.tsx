@@ -1,16 +1,15 @@
 import { istanbulDay, periodState, type Period, type PeriodState } from '@scholarship/domain';
 import { useState, type ReactElement } from 'react';
-import { NewButton } from '@/components/manage/NewButton';
-import { Button } from '@/components/ui/Button';
+import { MoreButton } from '@/components/shell/MoreButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { useCommonText } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
 import { useManageText } from '@/i18n/manage';
 import type { ScreenProps } from '@/navigation/types';
+import { NewButton } from '../editing/NewButton';
 import { DeadlineEditor } from './DeadlineEditor';
 import { PeriodEditor } from './PeriodEditor';
 import { blankForm, copyOf, formOf, type PeriodForm } from './periodForm';
@@ -20,15 +19,16 @@ const stateOrder: PeriodState[] = ['open', 'upcoming', 'closed'];
 
 export default function Periods({ navigation }: ScreenProps<'Periods'>): ReactElement {
   const t = useManageText();
-  const common = useCommonText();
   const language = useLanguage();
   const now = useNow();
   const query = usePagedQuery('listPeriods');
-  const [editing, setEditing] = useState<{ start: PeriodForm; period?: Period }>();
+  const [editing, setEditing] = useState<{ start: PeriodForm } | { period: Period }>();
   const [extending, setExtending] = useState<Period>();
 
   const today = istanbulDay(now);
   const periods = stateOrder.flatMap((state) => query.items.filter((period) => periodState(period, now) === state));
+  /** An open editor follows a colleague's changes. */
+  const latest = (period: Period): Period => periods.find(({ id }) => id === period.id) ?? period;
   const create = (): void => setEditing({ start: blankForm(today) });
 
   return (
@@ -53,7 +53,7 @@ export default function Periods({ navigation }: ScreenProps<'Periods'>): ReactEl
                 key={period.id}
                 period={period}
                 now={now}
-                onEdit={() => setEditing({ start: formOf(period, language), period })}
+                onEdit={() => setEditing({ period })}
                 onCopy={() => setEditing({ start: copyOf(period, language) })}
                 onExtend={() => setExtending(period)}
                 onOpen={(status) => navigation.navigate('Applications', { periodId: period.id, status })}
@@ -62,17 +62,18 @@ export default function Periods({ navigation }: ScreenProps<'Periods'>): ReactEl
           )
         }
       </QueryState>
-      {query.hasMore && (
-        <Button variant="secondary" label={common('loadMore')} busy={query.loadingMore} onPress={query.loadMore} />
-      )}
+      <MoreButton list={query} />
       {editing && (
         <PeriodEditor
-          {...editing}
+          {...('start' in editing
+            ? editing
+            : { period: latest(editing.period), start: formOf(latest(editing.period), language) })}
+          today={today}
           knownDocTypes={periods.flatMap((period) => period.requiredDocTypes)}
           onClose={() => setEditing(undefined)}
         />
       )}
-      {extending && <DeadlineEditor period={extending} today={today} onClose={() => setExtending(undefined)} />}
+      {extending && <DeadlineEditor period={latest(extending)} today={today} onClose={() => setExtending(undefined)} />}
     </Screen>
   );
 }

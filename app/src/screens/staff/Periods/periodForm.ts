@@ -2,7 +2,6 @@ import {
   defaultFirstPaymentMonth,
   defaultPaymentMonths,
   formatGpa,
-  formatNumber,
   limits,
   parseCount,
   parseDate,
@@ -15,6 +14,7 @@ import {
   type RouteBody,
 } from '@scholarship/domain';
 import { invalidInput } from '@/services/apiError';
+import { typedAmount } from '../editing/typedAmount';
 
 export interface PeriodForm {
   title: string;
@@ -34,11 +34,6 @@ export interface PeriodForm {
 }
 
 type PeriodInput = RouteBody<'createPeriod'>;
-
-const typedMonth = (month: string): string => month.split('-').reverse().join('.');
-
-const typedAmount = (amount: number | null | undefined, language: Language): string =>
-  amount == null ? '' : formatNumber(amount, language, Number.isInteger(amount) ? 0 : 2);
 
 export const blankForm = (today: string): PeriodForm => ({
   title: '',
@@ -61,7 +56,7 @@ export const formOf = ({ hints, ...period }: Period, language: Language): Period
   opensAt: period.opensAt,
   closesAt: period.closesAt,
   monthlyAmount: typedAmount(period.monthlyAmount, language),
-  firstPaymentMonth: typedMonth(period.firstPaymentMonth),
+  firstPaymentMonth: period.firstPaymentMonth,
   paymentMonths: String(period.paymentMonths),
   requiredDocTypes: period.requiredDocTypes,
   ownDocType: '',
@@ -78,9 +73,9 @@ export const copyOf = (period: Period, language: Language): PeriodForm => ({
   firstPaymentMonth: null,
 });
 
-export function firstMonthOf({ firstPaymentMonth, closesAt }: PeriodForm): string {
+export function firstMonthOf({ firstPaymentMonth, closesAt }: PeriodForm, today: string): string {
   const deadline = parseDate(closesAt);
-  return firstPaymentMonth ?? (deadline.ok ? typedMonth(defaultFirstPaymentMonth(deadline.value)) : '');
+  return firstPaymentMonth ?? defaultFirstPaymentMonth(deadline.ok ? deadline.value : today);
 }
 
 export const docTypesOf = ({ requiredDocTypes, ownDocType }: PeriodForm): string[] =>
@@ -92,7 +87,7 @@ export function readPeriod(form: PeriodForm): PeriodInput {
   const outcome = periodInput.safeParse({
     ...form,
     requiredDocTypes: docTypesOf(form),
-    firstPaymentMonth: firstMonthOf(form).trim() || undefined,
+    firstPaymentMonth: form.firstPaymentMonth ?? undefined,
     paymentMonths: months.ok ? months.value : undefined,
     hints: {
       minGpa: form.minGpa.trim() || null,

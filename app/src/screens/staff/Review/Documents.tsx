@@ -3,15 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DocumentList } from '@/components/documents/DocumentList';
 import { DocumentViewer } from '@/components/documents/DocumentViewer';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/Chips';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/constants/theme';
 import { useLanguage } from '@/i18n/language';
 import { useReviewText } from '@/i18n/review';
+import { RequestRow } from './RequestRow';
 
 interface DocumentsProps {
   application: ApplicationDetail;
@@ -21,19 +21,20 @@ interface DocumentsProps {
 
 export function Documents({ application, onRequest, ...list }: DocumentsProps): ReactElement {
   const t = useReviewText();
-  const language = useLanguage();
+  const undecided = awaitsDecision(application.status);
   return (
     <>
       <DocumentList documents={application.documents} {...list} />
-      {application.documentRequests.map(({ id, docType, reason, answeredAt }) => (
-        <Row
-          key={id}
-          title={docTypeName(docType, language)}
-          detail={reason}
-          right={<Badge label={t(answeredAt ? 'received' : 'awaited')} tone={answeredAt ? 'success' : 'warning'} />}
-        />
-      ))}
-      {awaitsDecision(application.status) && (
+      {application.documentRequests.length > 0 && (
+        <Section title={t('requests')}>
+          <View>
+            {application.documentRequests.map((request) => (
+              <RequestRow key={request.id} request={request} undecided={undecided} />
+            ))}
+          </View>
+        </Section>
+      )}
+      {undecided && (
         <Button
           label={t('requestDocument')}
           icon="document-attach-outline"

@@ -4,13 +4,12 @@ import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { EventCard } from '@/components/ui/EventCard';
 import { Fact } from '@/components/ui/Fact';
-import { confirm, toast } from '@/components/ui/overlays';
 import { useAgendaText } from '@/i18n/agenda';
 import { useLanguage } from '@/i18n/language';
 import { api } from '@/services/api';
+import { useRemoval } from '../editing/useStaffAction';
 import { placeLine } from '../reviewing/interviewForm';
 import { AttendanceChips, ReplyLine } from '../reviewing/InterviewState';
-import { useStaffAction } from '../reviewing/useStaffAction';
 
 export function InterviewPanel({
   application: { id, status, interview },
@@ -21,18 +20,16 @@ export function InterviewPanel({
 }): ReactElement | null {
   const t = useAgendaText();
   const language = useLanguage();
-  const cancel = useStaffAction(async () => {
-    const agreed = await confirm({
+  const cancel = useRemoval({
+    question: {
       title: t('cancelTitle'),
       message: t('cancelEffect'),
       confirmLabel: t('cancelInterview'),
       cancelLabel: t('keepInterview'),
-      danger: true,
-    });
-    if (!agreed) return;
-    await api.cancelInterview({ params: { id } });
-    toast(t('cancelled'));
-  }, 'toast');
+    },
+    remove: () => api.cancelInterview({ params: { id } }),
+    done: t('cancelled'),
+  });
 
   const open = status === 'interview';
   if (!interview)

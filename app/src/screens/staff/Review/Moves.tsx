@@ -1,73 +1,14 @@
-import { canMove, formatAmount, pathTo, type ApplicationDetail } from '@scholarship/domain';
-import { useState, type ReactElement } from 'react';
+import { canMove, pathTo, type ApplicationDetail } from '@scholarship/domain';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
-import { toast } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
-import { useLanguage } from '@/i18n/language';
 import { useReviewText } from '@/i18n/review';
 import { api } from '@/services/api';
-import { FormDialog } from '../reviewing/FormDialog';
-import { useStaffAction } from '../reviewing/useStaffAction';
-
-export type Decision = 'approved' | 'rejected';
-
-export function DecisionDialog({
-  application,
-  to,
-  onClose,
-}: {
-  application: ApplicationDetail;
-  to: Decision;
-  onClose: () => void;
-}): ReactElement {
-  const t = useReviewText();
-  const language = useLanguage();
-  const { id, answers, period, status } = application;
-  // The status that the reviewer saw, even if the screen behind reloads.
-  const [from] = useState(status);
-  const [note, setNote] = useState('');
-  const decide = useStaffAction(async () => {
-    await api.changeStatus({ params: { id }, body: { from, to, note } });
-    onClose();
-    toast(t(`done_${to}`));
-  });
-  return (
-    <FormDialog
-      title={t(`ask_${to}`, { name: answers.fullName })}
-      dirty={note !== ''}
-      action={decide}
-      submit={{
-        ...(to === 'approved' ? { label: t('approve') } : { label: t('reject'), variant: 'danger' }),
-        disabled: decide.error?.status === 409,
-      }}
-      onClose={onClose}
-    >
-      <Banner
-        tone="warning"
-        title={t('final')}
-        message={
-          to === 'approved'
-            ? t('scheduleFollows', { amount: formatAmount(period.monthlyAmount, language), n: period.paymentMonths })
-            : undefined
-        }
-      />
-      <Field
-        label={t('staffNote')}
-        hint={t('staffNoteHint')}
-        optional
-        multiline
-        value={note}
-        error={decide.problems.note}
-        onChangeText={setNote}
-      />
-    </FormDialog>
-  );
-}
+import { useStaffAction } from '../editing/useStaffAction';
+import type { Decision } from './DecisionDialog';
 
 export function Moves({
   application: { id, status },
@@ -80,8 +21,8 @@ export function Moves({
   const wide = useWide();
   const start = useStaffAction(async () => {
     await api.changeStatus({ params: { id }, body: { from: status, to: 'under_review' } });
-    toast(t('reviewStarted'));
-  }, 'toast');
+    return t('reviewStarted');
+  });
   const unread = canMove(status, 'under_review', 'staff');
   const look = { compact: true, style: !wide && styles.share };
 

@@ -1,16 +1,17 @@
 import type { ApplicationDetail } from '@scholarship/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { FormDialog } from '@/components/shell/FormDialog';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
-import { toast } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
+import { useEdits } from '@/hooks/useEdits';
 import { useCommonText } from '@/i18n/common';
 import { useReviewText } from '@/i18n/review';
 import { api } from '@/services/api';
-import { FormDialog } from '../reviewing/FormDialog';
-import { useStaffAction } from '../reviewing/useStaffAction';
+import { useStaffForm } from '../editing/useStaffForm';
+import type { DialogProps } from './dialogProps';
 
 const noteNames = ['staffNote', 'internalNote'] as const;
 type NoteTexts = Record<(typeof noteNames)[number], string>;
@@ -20,40 +21,27 @@ const notesOf = ({ staffNote, staffOnly }: ApplicationDetail): NoteTexts => ({
   internalNote: staffOnly?.internalNote ?? '',
 });
 
-export function NotesDialog({
-  application,
-  onClose,
-}: {
-  application: ApplicationDetail;
-  onClose: () => void;
-}): ReactElement {
+export function NotesDialog({ application, onClose }: DialogProps): ReactElement {
   const t = useReviewText();
   const common = useCommonText();
-  // Only an edited note is sent, so that a colleague's change to the other one stands.
-  const [edits, setEdits] = useState<Partial<NoteTexts>>({});
-  const notes = { ...notesOf(application), ...edits };
-  const save = useStaffAction(async () => {
-    await api.updateNotes({ params: { id: application.id }, body: edits });
+  const saved = notesOf(application);
+  const { values, changed, set, dirty } = useEdits(saved);
+  const form = useStaffForm({ dirty, saved }, async (seen) => {
+    await api.updateNotes({ params: { id: application.id }, body: { ...changed, seen: seen(changed) } });
     onClose();
-    toast(common('saved'));
+    return common('saved');
   });
   return (
-    <FormDialog
-      title={t('notes')}
-      dirty={Object.keys(edits).length > 0}
-      action={save}
-      submit={{ label: common('save') }}
-      onClose={onClose}
-    >
+    <FormDialog title={t('notes')} form={form} onClose={onClose}>
       {noteNames.map((name) => (
         <Field
           key={name}
           label={t(name)}
           hint={t(`${name}Hint`)}
           multiline
-          value={notes[name]}
-          error={save.problems[name]}
-          onChangeText={(text) => setEdits({ ...edits, [name]: text })}
+          value={values[name]}
+          error={form.problems[name]}
+          onChangeText={set(name)}
         />
       ))}
     </FormDialog>

@@ -1,121 +1,88 @@
-import {
-  addMonths,
-  formatNumber,
-  limits,
-  parseMonth,
-  type ApplicationDetail,
-  type PaymentState,
-} from '@scholarship/domain';
+import { addMonths, formatMonth, limits, type PaymentState } from '@scholarship/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FormDialog } from '@/components/shell/FormDialog';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
-import { punctuatedKeypad } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
-import { toast } from '@/components/ui/overlays';
-import { colors, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useCommonText } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
 import { useReviewText } from '@/i18n/review';
 import { api } from '@/services/api';
-import { FormDialog } from '../reviewing/FormDialog';
-import { Pair } from '../reviewing/Pair';
-import { useStaffAction } from '../reviewing/useStaffAction';
+import { MonthPicker } from '../editing/MonthPicker';
+import { typedAmount } from '../editing/typedAmount';
+import { useStaffForm } from '../editing/useStaffForm';
+import type { DialogProps } from './dialogProps';
 
-interface TypedRow {
-  key: number;
-  month: string;
+interface Instalment {
   amount: string;
   state: PaymentState;
 }
 
-export function PaymentsDialog({
-  application: { id, payments, period },
-  onClose,
-}: {
-  application: ApplicationDetail;
-  onClose: () => void;
-}): ReactElement {
+/** Edits are kept by month, null for a removed one, so that they can be laid over a colleague's newer schedule. */
+type Edits = Record<string, Partial<Instalment> | null>;
+
+export function PaymentsDialog({ application: { id, payments, period }, onClose }: DialogProps): ReactElement {
   const t = useReviewText();
   const common = useCommonText();
   const language = useLanguage();
-  const typed = (amount: number): string => formatNumber(amount, language, Number.isInteger(amount) ? 0 : 2);
-  const [initial] = useState(() =>
-    payments.map(({ month, amount, state }, key): TypedRow => ({ key, month, amount: typed(amount), state })),
-  );
-  const [rows, setRows] = useState(initial);
-  const save = useStaffAction(async () => {
-    await api.replacePayments({
-      params: { id },
-      body: { items: rows.map(({ month, amount, state }) => ({ month, amount, state })) },
-    });
+  const [edits, setEdits] = useState<Edits>({});
+  const [adding, setAdding] = useState(false);
+
+  const saved = new Map(payments.map((payment) => [payment.month, payment]));
+  const months = [...new Set([...saved.keys(), ...Object.keys(edits)])].filter((month) => edits[month] !== null).sort();
+  const items = months.map((month) => ({
+    month,
+    amount: typedAmount(saved.get(month)?.amount ?? period.monthlyAmount, language),
+    state: saved.get(month)?.state ?? 'pending',
+    ...edits[month],
+  }));
+  const last = items.at(-1);
+
+  const form = useStaffForm({ dirty: Object.keys(edits).length > 0, saved: { items: payments } }, async (seen) => {
+    await api.replacePayments({ params: { id }, body: { items, seen: seen() } });
     onClose();
-    toast(common('saved'));
+    return common('saved');
   });
 
-  const change = (key: number, values: Partial<TypedRow>): void =>
-    setRows(rows.map((row) => (row.key === key ? { ...row, ...values } : row)));
+  const change = (month: string, values: Partial<Instalment>): void =>
+    setEdits((old) => ({ ...old, [month]: { ...old[month], ...values } }));
 
-  function remove(key: number): void {
+  function reshape(month: string, instalment: Partial<Instalment> | null): void {
     // Problems are keyed by position, which is about to shift.
-    save.reset();
-    setRows(rows.filter((row) => row.key !== key));
-  }
-
-  function add(): void {
-    const last = rows.at(-1);
-    const lastMonth = parseMonth(last?.month ?? '');
-    const month = lastMonth.ok ? addMonths(lastMonth.value, 1) : period.firstPaymentMonth;
-    setRows([
-      ...rows,
-      { key: (last?.key ?? 0) + 1, month, amount: last?.amount ?? typed(period.monthlyAmount), state: 'pending' },
-    ]);
+    form.reset();
+    setEdits((old) => ({ ...old, [month]: instalment }));
   }
 
   return (
-    <FormDialog
-      wide
-      title={t('payments')}
-      dirty={rows !== initial}
-      action={save}
-      submit={{ label: common('save') }}
-      onClose={onClose}
-    >
-      {rows.map(({ key, month, amount, state }, index) => {
-        const named = (field: string): string => t('ofRow', { field, n: index + 1 });
+    <FormDialog title={t('payments')} form={form} onClose={onClose}>
+      {items.map(({ month, amount, state }, index) => {
+        const name = formatMonth(month, language);
         return (
-          <View key={key} role="group" aria-label={named(t('payments'))} style={styles.row}>
-            <View style={styles.fields}>
-              <Pair least={110}>
-                <Field
-                  label={t('month')}
-                  keyboardType={punctuatedKeypad}
-                  value={month}
-                  error={save.problems[`items.${index}.month`]}
-                  onChangeText={(text) => change(key, { month: text })}
-                />
-                <Field
-                  label={t('amount')}
-                  suffix="₺"
-                  keyboardType="decimal-pad"
-                  value={amount}
-                  error={save.problems[`items.${index}.amount`]}
-                  onChangeText={(text) => change(key, { amount: text })}
-                />
-              </Pair>
+          <View key={month} role="group" aria-label={name} style={styles.row}>
+            <View style={styles.amount}>
+              <Field
+                label={name}
+                suffix="₺"
+                keyboardType="decimal-pad"
+                value={amount}
+                error={form.problems[`items.${index}.amount`]}
+                onChangeText={(text) => change(month, { amount: text })}
+              />
             </View>
             <View style={styles.controls}>
               <Checkbox
                 label={t('paid')}
                 checked={state === 'paid'}
-                onChange={(paid) => change(key, { state: paid ? 'paid' : 'pending' })}
+                onChange={(paid) => change(month, { state: paid ? 'paid' : 'pending' })}
               />
               <IconButton
                 icon="trash-outline"
                 color="danger"
-                label={named(common('remove'))}
-                onPress={() => remove(key)}
+                label={`${common('remove')}: ${name}`}
+                onPress={() => reshape(month, null)}
               />
             </View>
           </View>
@@ -125,23 +92,24 @@ export function PaymentsDialog({
         label={t('addMonth')}
         icon="add"
         variant="secondary"
-        disabled={rows.length >= limits.paymentMonths}
-        onPress={add}
+        disabled={items.length >= limits.paymentMonths}
+        onPress={() => setAdding(true)}
       />
+      {adding && (
+        <MonthPicker
+          title={t('addMonth')}
+          value={last ? addMonths(last.month, 1) : period.firstPaymentMonth}
+          taken={months}
+          onPick={(month) => reshape(month, last && !saved.has(month) ? { amount: last.amount } : {})}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </FormDialog>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    columnGap: space.lg,
-    paddingBottom: space.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.hairline,
-  },
-  fields: { flexGrow: 3, flexShrink: 1, flexBasis: 260 },
-  controls: { flexGrow: 1, flexBasis: 150, flexDirection: 'row', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.md },
+  amount: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  controls: { flexDirection: 'row' },
 });

@@ -1,23 +1,17 @@
-import { docTypeName, documentCatalogue, neededDocTypes, type ApplicationDetail } from '@scholarship/domain';
+import { docTypeName, documentCatalogue, neededDocTypes } from '@scholarship/domain';
 import { useState, type ReactElement } from 'react';
+import { FormDialog } from '@/components/shell/FormDialog';
 import { ChoiceChips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
-import { toast } from '@/components/ui/overlays';
 import { useLanguage } from '@/i18n/language';
 import { useReviewText } from '@/i18n/review';
 import { api } from '@/services/api';
-import { FormDialog } from '../reviewing/FormDialog';
-import { useStaffAction } from '../reviewing/useStaffAction';
+import { useStaffForm } from '../editing/useStaffForm';
+import type { DialogProps } from './dialogProps';
 
 const ownName = '';
 
-export function RequestDialog({
-  application,
-  onClose,
-}: {
-  application: ApplicationDetail;
-  onClose: () => void;
-}): ReactElement {
+export function RequestDialog({ application, onClose }: DialogProps): ReactElement {
   const t = useReviewText();
   const language = useLanguage();
   const docTypes = [
@@ -30,19 +24,13 @@ export function RequestDialog({
   const [docType, setDocType] = useState(docTypes[0]);
   const [name, setName] = useState('');
   const [reason, setReason] = useState('');
-  const send = useStaffAction(async () => {
+  const send = useStaffForm({ dirty: Boolean(name || reason) }, async () => {
     await api.requestDocument({ params: { id: application.id }, body: { docType: docType || name, reason } });
     onClose();
-    toast(t('requestSent'));
+    return t('requestSent');
   });
   return (
-    <FormDialog
-      title={t('requestDocument')}
-      dirty={Boolean(name || reason)}
-      action={send}
-      submit={{ label: t('sendRequest') }}
-      onClose={onClose}
-    >
+    <FormDialog title={t('requestDocument')} submitLabel={t('sendRequest')} form={send} onClose={onClose}>
       <ChoiceChips
         label={t('docType')}
         options={[

@@ -9,19 +9,19 @@ import {
 } from '@scholarship/domain';
 import { useState, type ReactElement } from 'react';
 import { describeMeeting } from '@/components/interview/wording';
+import { FormDialog } from '@/components/shell/FormDialog';
 import { Banner } from '@/components/ui/Banner';
 import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
-import { confirm, toast } from '@/components/ui/overlays';
+import { FieldRow } from '@/components/ui/FieldRow';
+import { confirm } from '@/components/ui/overlays';
 import { TimeField } from '@/components/ui/TimeField';
 import { useNow } from '@/hooks/useNow';
 import { useAgendaText } from '@/i18n/agenda';
 import { useLanguage } from '@/i18n/language';
 import { api } from '@/services/api';
-import { FormDialog } from './FormDialog';
+import { useStaffForm } from '../editing/useStaffForm';
 import { formOf, placeLine, readInterview, type InterviewForm } from './interviewForm';
-import { Pair } from './Pair';
-import { useStaffAction } from './useStaffAction';
 import { VenueFields } from './VenueFields';
 
 interface InterviewDialogProps {
@@ -43,11 +43,12 @@ export function InterviewDialog({ applicationId, name, interview, onClose }: Int
   const t = useAgendaText();
   const language = useLanguage();
   const today = istanbulDay(useNow());
-  const [initial] = useState(() => formOf(interview));
-  const [form, setForm] = useState(initial);
-  const change = (values: Partial<InterviewForm>): void => setForm((old) => ({ ...old, ...values }));
+  const [edits, setEdits] = useState<Partial<InterviewForm>>({});
+  const form = { ...formOf(interview), ...edits };
+  const change = (values: Partial<InterviewForm>): void => setEdits((old) => ({ ...old, ...values }));
+  const dirty = Object.keys(edits).length > 0;
 
-  const save = useStaffAction(async () => {
+  const save = useStaffForm({ dirty, saved: { sequence: interview?.sequence ?? null } }, async (seen) => {
     const body = readInterview(form);
     const clash = await findClash(applicationId, body);
     const agreed =
@@ -59,18 +60,17 @@ export function InterviewDialog({ applicationId, name, interview, onClose }: Int
         cancelLabel: t('chooseAnother'),
       }));
     if (!agreed) return;
-    await api.setInterview({ params: { id: applicationId }, body });
+    await api.setInterview({ params: { id: applicationId }, body: { ...body, seen: seen() } });
     onClose();
-    toast(t(interview ? 'moved' : 'invited'));
+    return t(interview ? 'moved' : 'invited');
   });
   const { problems } = save;
 
   return (
     <FormDialog
       title={t(interview ? 'moveTitle' : 'inviteTitle', { name })}
-      dirty={form !== initial}
-      action={save}
-      submit={{ label: t(interview ? 'saveChange' : 'sendInvitation') }}
+      submitLabel={t(interview ? 'saveChange' : 'sendInvitation')}
+      form={save}
       onClose={onClose}
     >
       {interview && (
@@ -80,7 +80,7 @@ export function InterviewDialog({ applicationId, name, interview, onClose }: Int
           message={t('moveEffect')}
         />
       )}
-      <Pair least={160}>
+      <FieldRow least={160}>
         <DateField
           label={t('date')}
           min={today}
@@ -95,8 +95,8 @@ export function InterviewDialog({ applicationId, name, interview, onClose }: Int
           error={problems.time ?? problems.startsAt}
           onChange={(time) => change({ time })}
         />
-      </Pair>
-      <Pair least={130}>
+      </FieldRow>
+      <FieldRow least={130}>
         <Field
           label={t('length')}
           keyboardType="number-pad"
@@ -111,7 +111,7 @@ export function InterviewDialog({ applicationId, name, interview, onClose }: Int
           error={problems.room}
           onChangeText={(room) => change({ room })}
         />
-      </Pair>
+      </FieldRow>
       <VenueFields venue={form} problems={problems} onChange={change} />
     </FormDialog>
   );

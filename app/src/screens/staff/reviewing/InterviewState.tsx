@@ -7,7 +7,7 @@ import type { Tone } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { useAgendaText } from '@/i18n/agenda';
 import { api } from '@/services/api';
-import { useStaffAction } from './useStaffAction';
+import { useStaffAction } from '../editing/useStaffAction';
 
 const replyTones = { attending: 'success', declined: 'danger', unanswered: 'warning' } satisfies Record<string, Tone>;
 export type ReplyState = keyof typeof replyTones;
@@ -35,7 +35,7 @@ export function AttendanceChips({ interview }: { interview: Interview }): ReactE
   const today = istanbulDay(useNow());
   const mark = useStaffAction(async (attendance: Attendance | null) => {
     await api.markAttendance({ params: { id: interview.applicationId }, body: { attendance } });
-  }, 'toast');
+  });
   if (istanbulDay(interview.startsAt) > today) return null;
   return (
     <MultiChips

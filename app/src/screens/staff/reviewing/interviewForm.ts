@@ -1,6 +1,5 @@
 import {
   defaultInterviewMinutes,
-  faultsOf,
   fields,
   interviewInput,
   interviewVenue,
@@ -11,7 +10,7 @@ import {
   type InterviewVenue,
   type RouteInput,
 } from '@scholarship/domain';
-import { invalidInput } from '@/services/apiError';
+import { readInput } from '../editing/readInput';
 
 export const blankVenue: InterviewVenue = { place: '', address: '', meetingUrl: '', bring: '', notes: '' };
 
@@ -39,10 +38,11 @@ export const formOf = (interview: Interview | null): InterviewForm =>
 export const minutesOf = (typed: string): number => Number(/^\s*(\d+)\s*\p{L}*\.?\s*$/u.exec(typed)?.[1] ?? 0);
 
 /** The day and time are Istanbul's, wherever the device is. */
-export function readInterview(form: InterviewForm): Required<RouteInput<'setInterview'>['body']> {
-  const read = formSchema.safeParse({ ...form, durationMinutes: minutesOf(form.durationMinutes) });
-  if (!read.success) throw invalidInput(faultsOf(read.error));
-  const { day, time, ...details } = read.data;
+export function readInterview(form: InterviewForm): Required<Omit<RouteInput<'setInterview'>['body'], 'seen'>> {
+  const { day, time, ...details } = readInput(formSchema, {
+    ...form,
+    durationMinutes: minutesOf(form.durationMinutes),
+  });
   return { ...details, startsAt: istanbulInstant(day, time).toISOString() };
 }
 
