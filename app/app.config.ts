@@ -79,6 +79,7 @@ const config: ExpoConfig = {
         barcodeScannerEnabled: false,
       },
     ],
+    ['expo-notifications', { icon: './assets/notification.png', color: '#0C7C71' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: white }],
     ['expo-localization', { supportedLocales: ['en', 'tr'] }],

@@ -17,12 +17,14 @@ const images = {
   // Android's masks keep only the middle two thirds.
   'adaptive-icon': { size: 1024, scale: 0.7, ground: `<rect width="1024" height="1024" fill="${teal}"/>` },
   splash: { size: 512, scale: 0.9, ground: `<circle cx="512" cy="512" r="512" fill="${teal}"/>` },
+  // Android's status bar draws only the outline, so an opaque ground would show as a blank square.
+  notification: { size: 96, scale: 1.35, ground: '', white: true },
   favicon: { size: 96, scale: 1.15, ground: `<rect width="1024" height="1024" rx="220" fill="${teal}"/>` },
 };
 
-for (const [name, { size, scale, ground, opaque }] of Object.entries(images)) {
+for (const [name, { size, scale, ground, opaque, white }] of Object.entries(images)) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024">
-    ${ground}<g transform="translate(512 512) scale(${scale})">${mark}</g></svg>`;
+    ${ground}<g transform="translate(512 512) scale(${scale})">${white ? mark.replaceAll(ink, '#FFFFFF') : mark}</g></svg>`;
   const image = sharp(new TextEncoder().encode(svg)).resize(size);
   await (opaque ? image.removeAlpha() : image).toFile(fileURLToPath(new URL(`${name}.png`, import.meta.url)));
 }

@@ -86,6 +86,12 @@ if (Platform.OS === 'ios') {
     expect(removed).toContain('com.google.android.gms.permission.AD_ID');
   });
 
+  test('Android has an icon of its own for the status bar', () => {
+    expect(manifest.application[0]['meta-data'].map(({ $ }) => $['android:name'])).toContain(
+      'expo.modules.notifications.default_notification_icon',
+    );
+  });
+
   test('Android makes no backups, allows no plain HTTP, and is built without Google services or the barcode scanner', () => {
     expect(manifest.application[0].$['android:allowBackup']).toBe('false');
     expect(manifest.application[0].$['android:usesCleartextTraffic']).toBeUndefined();
