@@ -2,9 +2,8 @@ import { once } from 'node:events';
 import { describe, expect, jest, test } from '@jest/globals';
 import { limits, socketProtocol } from '@scholarship/domain';
 import { WebSocket } from 'ws';
-import { eventually, useServer } from './support';
+import { eventually, socketUrl, useServer } from './support';
 import { chatMember, say } from './support/chat';
-import { socketUrl } from './support/socket';
 
 const t = useServer();
 

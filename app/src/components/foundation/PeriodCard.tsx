@@ -22,7 +22,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useFoundationText } from '@/i18n/foundations';
 import { useLanguage } from '@/i18n/language';
-import { IconLine, iconListStyle } from './IconLine';
+import { IconLine, IconList } from './IconList';
 import { PeriodHintList } from './PeriodHintList';
 import { describeDeadline, timeLeft } from './periodWording';
 
@@ -72,8 +72,7 @@ export function PeriodCard({ period, now, answers, status, action }: Props): Rea
       {state !== 'closed' && (
         <>
           <PeriodHintList hints={period.hints} answers={answers} />
-          <View style={iconListStyle}>
-            <Text variant="overline">{t('documents')}</Text>
+          <IconList title={t('documents')}>
             {documents.length === 0 && <Text variant="detail">{t('noDocuments')}</Text>}
             {documents.map((docType) => (
               <IconLine
@@ -83,7 +82,7 @@ export function PeriodCard({ period, now, answers, status, action }: Props): Rea
                 detail={docTypeSource(docType, language)}
               />
             ))}
-          </View>
+          </IconList>
         </>
       )}
     </Card>

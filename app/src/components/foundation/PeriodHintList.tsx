@@ -9,11 +9,10 @@ import {
   type PeriodHints,
 } from '@scholarship/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useFoundationText } from '@/i18n/foundations';
 import { useLanguage } from '@/i18n/language';
-import { IconLine, iconListStyle } from './IconLine';
+import { IconLine, IconList } from './IconList';
 
 function inWords(hint: HintResult, language: Language): { asked: string; yours: string | null } {
   if (hint.kind === 'classYear') {
@@ -30,8 +29,7 @@ export function PeriodHintList({ hints, answers }: { hints: PeriodHints; answers
   const results = compareHints(hints, answers);
   if (results.length === 0) return null;
   return (
-    <View style={iconListStyle}>
-      <Text variant="overline">{t('hints')}</Text>
+    <IconList title={t('hints')}>
       {results.map((result) => {
         const { asked, yours } = inWords(result, language);
         const hint = t(result.kind, { asked });
@@ -47,6 +45,6 @@ export function PeriodHintList({ hints, answers }: { hints: PeriodHints; answers
         );
       })}
       {results.some((result) => result.met === false) && <Text variant="detail">{t('hintsNeverBlock')}</Text>}
-    </View>
+    </IconList>
   );
 }
