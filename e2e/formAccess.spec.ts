@@ -115,9 +115,9 @@ for (const { title, scale, viewport } of [
       expect(await page.evaluate(faultyText)).toEqual([]);
     }
 
-    await tabTo(button(page, 'Start application'));
+    await expect(shown(page, 'Before you start')).toBeVisible();
     await look();
-    await page.keyboard.press('Enter');
+    await press(button(page, 'Start application'));
     await expect(landing(page, 'Step 1 of 6: Personal')).toBeFocused();
     await expect(field(page, 'Full name')).toHaveCSS('font-size', `${16 * scale}px`);
     await look();
@@ -154,6 +154,7 @@ for (const { title, scale, viewport } of [
 
     const camera = button(slot('student_certificate'), 'Camera');
     await press(camera);
+    await expect(landing(page, 'Fit the whole page')).toBeFocused();
     await expectTrapped(page);
     await page.keyboard.press('Escape');
     await expect(camera).toBeFocused();
@@ -164,6 +165,7 @@ for (const { title, scale, viewport } of [
     const corner = page.getByRole('slider', { name: 'Top left corner' });
     await press(corner, 'ArrowRight');
     await expect(corner).toHaveAttribute('aria-valuenow', '5');
+    expect((await page.getByTestId('crop-area').boundingBox()).height).toBeGreaterThan(200);
     await look();
     await press(button(page, 'Use photo'));
     await expect(camera).toBeFocused();

@@ -10,11 +10,13 @@ interface Props {
   icon: IconName;
   onPress: () => void;
   main?: boolean;
+  /** Leaves the photo room when text is large. */
+  iconOnly?: boolean;
   disabled?: boolean;
 }
 
 /** The kit's buttons are ink, which would vanish on the camera's black. */
-export function CameraButton({ label, icon, onPress, main, disabled }: Props): ReactElement {
+export function CameraButton({ label, icon, onPress, main, iconOnly, disabled }: Props): ReactElement {
   const ink = main ? 'ink' : 'white';
   return (
     <Touchable
@@ -25,9 +27,11 @@ export function CameraButton({ label, icon, onPress, main, disabled }: Props): R
       style={[styles.button, main && styles.main, disabled && styles.dimmed]}
     >
       <Icon name={icon} size={20} color={ink} />
-      <Text color={ink} bold center style={styles.label}>
-        {label}
-      </Text>
+      {!iconOnly && (
+        <Text color={ink} bold center style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -1,8 +1,7 @@
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '@/components/ui/announce';
-import { Text } from '@/components/ui/Text';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { sizes, space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useDocumentText } from '@/i18n/documents';
@@ -10,6 +9,7 @@ import { discardFile } from '@/services/files/disk';
 import { fitWithin, rotatePhoto, toJpeg } from '@/services/files/images';
 import type { Photo, Size } from '@/services/files/localFile';
 import { CameraButton } from './CameraButton';
+import { CameraHint } from './CameraHint';
 import { regionOf, turnCrop, wholePhoto } from './crop';
 import { CropFrame } from './CropFrame';
 
@@ -31,7 +31,7 @@ export function PhotoEditor({ taken, onRetake, onDone }: Props): ReactElement {
     setPhoto(await rotatePhoto(photo.uri, 90));
     setCrop(turnCrop(crop));
   });
-  useAnnouncement(edit.error && t('photoFailed'));
+  const large = useLargeText();
   // Handles reach half a touch target past the photo, and Android ignores touches outside their parent.
   const shown = room && fitWithin(photo, { width: room.width - sizes.touch, height: room.height - sizes.touch });
 
@@ -45,13 +45,23 @@ export function PhotoEditor({ taken, onRetake, onDone }: Props): ReactElement {
           </View>
         )}
       </View>
+      <CameraHint hint={t('cropHint')} failed={Boolean(edit.error)} />
       <View style={styles.controls}>
-        <Text color="white" center bold role={edit.error ? 'alert' : undefined}>
-          {t(edit.error ? 'photoFailed' : 'cropHint')}
-        </Text>
         <View style={styles.tools}>
-          <CameraButton label={t('retake')} icon="camera-outline" disabled={edit.busy} onPress={onRetake} />
-          <CameraButton label={t('rotate')} icon="refresh" disabled={edit.busy} onPress={() => edit.run('rotate')} />
+          <CameraButton
+            label={t('retake')}
+            icon="camera-outline"
+            iconOnly={large}
+            disabled={edit.busy}
+            onPress={onRetake}
+          />
+          <CameraButton
+            label={t('rotate')}
+            icon="refresh"
+            iconOnly={large}
+            disabled={edit.busy}
+            onPress={() => edit.run('rotate')}
+          />
         </View>
         <CameraButton
           label={t('usePhoto')}
@@ -68,6 +78,13 @@ export function PhotoEditor({ taken, onRetake, onDone }: Props): ReactElement {
 const styles = StyleSheet.create({
   room: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', userSelect: 'none' },
   stage: { padding: sizes.touch / 2 },
-  controls: { alignSelf: 'center', width: '100%', maxWidth: sizes.narrow, gap: space.md, padding: space.gutter },
+  controls: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.narrow,
+    gap: space.md,
+    padding: space.gutter,
+    paddingTop: 0,
+  },
   tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
 });

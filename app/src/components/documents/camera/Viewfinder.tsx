@@ -1,9 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '@/components/ui/announce';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
@@ -11,6 +9,7 @@ import { useDocumentText } from '@/i18n/documents';
 import { discardFile } from '@/services/files/disk';
 import { rotatePhoto } from '@/services/files/images';
 import type { Photo } from '@/services/files/localFile';
+import { CameraHint } from './CameraHint';
 import { tuneCamera } from './tuneCamera';
 
 interface Props {
@@ -36,7 +35,6 @@ export function Viewfinder({ onTaken, onBroken }: Props): ReactElement {
     setReady(true);
   }
 
-  useAnnouncement(shoot.error && t('photoFailed'));
   const disabled = !ready || shoot.busy;
 
   return (
@@ -52,9 +50,7 @@ export function Viewfinder({ onTaken, onBroken }: Props): ReactElement {
         />
         <View style={styles.frame} />
       </View>
-      <Text color="white" center bold role={shoot.error ? 'alert' : undefined} style={styles.hint}>
-        {t(shoot.error ? 'photoFailed' : 'cameraHint')}
-      </Text>
+      <CameraHint hint={t('cameraHint')} failed={Boolean(shoot.error)} />
       <View style={styles.controls}>
         <View style={styles.side} />
         <Touchable
@@ -91,7 +87,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.dialog,
     pointerEvents: 'none',
   },
-  hint: { padding: space.lg },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 44, paddingBottom: space.xl },
   side: { width: 52, height: 52, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
   lit: { backgroundColor: colors.white },

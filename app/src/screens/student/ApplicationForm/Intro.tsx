@@ -16,6 +16,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { useFormText } from '@/i18n/form';
 import { useLanguage } from '@/i18n/language';
 import { serverNow } from '@/services/clock';
@@ -35,6 +36,7 @@ interface IntroProps {
 export function Intro({ foundation, period, applications, onLeave }: IntroProps): ReactElement {
   const t = useFormText();
   const language = useLanguage();
+  const large = useLargeText();
   const user = useSession((session) => session.user);
   const { id, name, logoUrl, contactPhone } = foundation;
   const approvedBefore = applications.some((each) => each.foundationId === id && each.status === 'approved');
@@ -63,22 +65,17 @@ export function Intro({ foundation, period, applications, onLeave }: IntroProps)
   const last = lastApplication(applications);
   const documents = neededDocTypes(period).map((docType) => docTypeName(docType, language));
 
+  const buttons = last ? (
+    <>
+      <Button label={t('fillFromLast')} onPress={() => start(reusableAnswers(last))} />
+      <Button variant="text" label={t('startBlank')} onPress={startBlank} />
+    </>
+  ) : (
+    <Button label={t('start')} onPress={startBlank} />
+  );
+
   return (
-    <Screen
-      back
-      title={t('introTitle')}
-      subtitle={name}
-      footer={
-        last ? (
-          <>
-            <Button label={t('fillFromLast')} onPress={() => start(reusableAnswers(last))} />
-            <Button variant="text" label={t('startBlank')} onPress={startBlank} />
-          </>
-        ) : (
-          <Button label={t('start')} onPress={startBlank} />
-        )
-      }
-    >
+    <Screen back title={t('introTitle')} subtitle={name} footer={!large && buttons}>
       <Text variant="heading">{period.title}</Text>
       <Point icon="calendar-outline" text={t('deadline', { day: formatDay(period.closesAt, language) })} />
       <Point icon="list-outline" text={t('introSteps')} />
@@ -89,6 +86,7 @@ export function Intro({ foundation, period, applications, onLeave }: IntroProps)
       <Card title={t('privacyNotice')} subtitle={t('noticeRead')}>
         <Text variant="detail">{legalTexts(foundation, language).privacyNotice}</Text>
       </Card>
+      {large && buttons}
     </Screen>
   );
 }

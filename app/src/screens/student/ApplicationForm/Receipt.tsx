@@ -5,13 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Icon } from '@/components/ui/Icon';
+import { Landing } from '@/components/ui/Landing';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useFormText } from '@/i18n/form';
 import { useLanguage } from '@/i18n/language';
-import { Landing } from './Landing';
 import { Point } from './Point';
 
 interface ReceiptProps {

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { moveFocus } from '@/components/ui/moveFocus';
 import { useFormScope } from './context';
-import { moveFocus } from './moveFocus';
 
 interface SpotProps {
   field: string;
