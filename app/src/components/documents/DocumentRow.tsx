@@ -3,9 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, radius } from '@/constants/theme';
 import { useDocumentText } from '@/i18n/documents';
 import { useLanguage } from '@/i18n/language';
+import { FileLine } from './FileLine';
 import { DocumentThumbnail } from './Thumbnail';
 
 interface Props {
@@ -20,32 +21,24 @@ export function DocumentRow({ document, onOpen, selected, action, children }: Pr
   const t = useDocumentText();
   const language = useLanguage();
   return (
-    <View style={rowStyles.row}>
+    <View style={styles.row}>
       <Touchable
         aria-label={t('open', { name: document.fileName })}
         onPress={() => onOpen(document)}
-        style={[rowStyles.row, styles.opener, selected && styles.selected]}
+        style={[styles.opener, selected && styles.selected]}
       >
-        <DocumentThumbnail document={document} />
-        <View style={rowStyles.words}>
-          <Text bold numberOfLines={2}>
-            {document.fileName}
-          </Text>
+        <FileLine thumbnail={<DocumentThumbnail document={document} />} name={document.fileName}>
           <Text variant="detail">{formatFileSize(document.sizeBytes, language)}</Text>
           {children}
-        </View>
+        </FileLine>
       </Touchable>
       {action}
     </View>
   );
 }
 
-export const rowStyles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1, gap: 2 },
-});
-
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
   opener: { flex: 1, borderRadius: radius.field },
   selected: { backgroundColor: colors.tealTint },
 });

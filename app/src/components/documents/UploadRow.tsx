@@ -10,7 +10,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { useDocumentText } from '@/i18n/documents';
 import { resolveUri } from '@/services/files/disk';
 import { dropUpload, useAttempt, type Upload } from '@/stores/uploads';
-import { rowStyles } from './DocumentRow';
+import { FileLine } from './FileLine';
 import { Thumbnail } from './Thumbnail';
 
 export function UploadRow({ upload, onRetry }: { upload: Upload; onRetry: (upload: Upload) => void }): ReactElement {
@@ -21,22 +21,20 @@ export function UploadRow({ upload, onRetry }: { upload: Upload; onRetry: (uploa
   const sending = progress !== undefined;
   return (
     <View style={styles.upload}>
-      <View style={rowStyles.row}>
-        <Thumbnail mimeType={mimeType} uri={resolveUri(uri)} />
-        <View style={rowStyles.words}>
-          <Text bold numberOfLines={2}>
-            {name}
-          </Text>
-          {sending ? (
-            <>
-              <Text variant="detail">
-                {progress < 1 ? t('uploading', { percent: Math.round(progress * 100) }) : t('checking')}
-              </Text>
-              <ProgressBar value={progress} label={name} />
-            </>
-          ) : (
-            <ControlNote label={name} error={failure ?? t('uploadFailed')} />
-          )}
+      <View style={styles.row}>
+        <View style={styles.file}>
+          <FileLine thumbnail={<Thumbnail mimeType={mimeType} uri={resolveUri(uri)} />} name={name}>
+            {sending ? (
+              <>
+                <Text variant="detail">
+                  {progress < 1 ? t('uploading', { percent: Math.round(progress * 100) }) : t('checking')}
+                </Text>
+                <ProgressBar value={progress} label={name} />
+              </>
+            ) : (
+              <ControlNote label={name} error={failure ?? t('uploadFailed')} />
+            )}
+          </FileLine>
         </View>
         <IconButton
           icon="close"
@@ -49,4 +47,8 @@ export function UploadRow({ upload, onRetry }: { upload: Upload; onRetry: (uploa
   );
 }
 
-const styles = StyleSheet.create({ upload: { gap: space.sm } });
+const styles = StyleSheet.create({
+  upload: { gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  file: { flex: 1 },
+});

@@ -1,8 +1,10 @@
+import { limits } from '@scholarship/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Answer } from '@/components/application/AnswerSummary';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { radius, sizes, space } from '@/constants/theme';
 import { useFormText } from '@/i18n/form';
 import type { Place } from './context';
@@ -17,6 +19,12 @@ export function ChangeRow({
   onChange,
 }: Answer & { onChange: (place: Place) => void }): ReactElement {
   const t = useFormText();
+  const large = useLargeText();
+  const change = (
+    <Text variant="label" color="tealText">
+      {t('change')}
+    </Text>
+  );
   return (
     <Spot field={field}>
       <Touchable
@@ -28,11 +36,10 @@ export function ChangeRow({
           <Text variant="detail" style={styles.label}>
             {label}
           </Text>
-          <Text variant="label" color="tealText">
-            {t('change')}
-          </Text>
+          {!large && change}
         </View>
-        <Text variant={field === 'answers.statement' ? 'body' : 'label'}>{value}</Text>
+        <Text variant={value.length > limits.shortText ? 'body' : 'label'}>{value}</Text>
+        {large && change}
       </Touchable>
     </Spot>
   );
@@ -40,6 +47,6 @@ export function ChangeRow({
 
 const styles = StyleSheet.create({
   link: { minHeight: sizes.touch, margin: -space.xs, padding: space.xs, borderRadius: radius.control },
-  head: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  head: { flexDirection: 'row', columnGap: space.md },
+  label: { flex: 1 },
 });
