@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { colors, radius, sizes, space } from '@/constants/theme';
 import { useAffiliation } from '@/hooks/useAffiliation';
@@ -28,20 +29,21 @@ export function Sidebar(props: BottomTabBarProps): ReactElement {
       <ScrollView>
         <View role="tablist" aria-label={t('sections')} style={styles.items}>
           {tabItems(props).map(({ name, icon, active, open }) => (
-            <Pressable
+            <Touchable
               key={name}
               role="tab"
               aria-label={t(name)}
               aria-selected={active}
               onPress={open}
-              style={({ pressed }) => [styles.item, pressed && styles.pressed, active && styles.active]}
+              feedback={active ? 'dim' : 'tint'}
+              style={[styles.item, active && styles.active]}
             >
               {active && <View style={styles.marker} />}
               <Icon name={icon} size={20} color={active ? 'tealText' : 'secondary'} />
-              <Text color={active ? 'ink' : 'secondary'} bold={active}>
+              <Text color={active ? 'ink' : 'secondary'} bold={active} maxFontSizeMultiplier={1.3}>
                 {t(name)}
               </Text>
-            </Pressable>
+            </Touchable>
           ))}
         </View>
       </ScrollView>
@@ -68,7 +70,7 @@ const styles = StyleSheet.create({
     borderRightColor: colors.hairline,
   },
   head: { padding: space.xl, gap: space.xs },
-  items: { paddingHorizontal: space.md, gap: 2 },
+  items: { paddingHorizontal: space.md, paddingVertical: space.xs, gap: 2 },
   item: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -77,7 +79,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.control,
   },
-  pressed: { backgroundColor: colors.pressed },
   active: { backgroundColor: colors.tealTint },
   marker: {
     position: 'absolute',

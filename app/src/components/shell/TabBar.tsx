@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes } from '@/constants/theme';
 import { useShellText } from '@/i18n/shell';
 import { tabItems } from './tabItems';
@@ -17,13 +18,13 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
     <View style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
       <View role="tablist" aria-label={t('sections')} style={styles.items}>
         {items.map(({ name, icon, active, open }) => (
-          <Pressable
+          <Touchable
             key={name}
             role="tab"
             aria-label={t(name)}
             aria-selected={active}
             onPress={open}
-            style={({ pressed }) => [styles.item, !crowded && styles.even, pressed && styles.pressed]}
+            style={[styles.item, !crowded && styles.even]}
           >
             <Icon name={icon} size={23} color={active ? 'tealText' : 'secondary'} />
             <Text
@@ -31,12 +32,12 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
               color={active ? 'tealText' : 'secondary'}
               bold={active}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={crowded ? 1 : 1.2}
               style={crowded && styles.smallLabel}
             >
-              {t(name === 'Announcements' ? 'announcementsShort' : name)}
+              {t(name)}
             </Text>
-          </Pressable>
+          </Touchable>
         ))}
       </View>
     </View>
@@ -54,8 +55,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    outlineOffset: -2,
   },
   even: { flexBasis: 0 },
-  pressed: { backgroundColor: colors.pressed },
-  smallLabel: { fontSize: 10 },
+  smallLabel: { fontSize: 10, letterSpacing: -0.2 },
 });

@@ -28,11 +28,13 @@ interface BannerProps {
 
 export function Banner({ message, title, tone = 'info', icon, action, children, testID }: BannerProps): ReactElement {
   const large = useLargeText();
-  useAnnouncement(tone === 'danger' || tone === 'success' ? [title, message].filter(Boolean).join('. ') : undefined);
+  // These two tones tell how something went. The others are part of the page.
+  const outcome = tone === 'danger' || tone === 'success';
+  useAnnouncement(outcome && [title, message].filter(Boolean).join('. '));
   return (
     <View
       testID={testID}
-      role={tone === 'danger' ? 'alert' : 'status'}
+      role={outcome ? 'alert' : 'status'}
       style={[styles.banner, large && styles.stacked, { backgroundColor: tones[tone].tint }]}
     >
       <Icon name={icon ?? marks[tone].name} color={marks[tone].color} />

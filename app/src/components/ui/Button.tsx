@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { useStaffLook } from './StaffLook';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLargeText } from './useLargeText';
 
 const looks = {
   primary: { ink: 'white', box: { backgroundColor: colors.ink } },
@@ -45,6 +46,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const staff = useStaffLook();
+  const large = useLargeText();
   const { ink, box } = looks[variant];
   return (
     <Touchable
@@ -57,13 +59,14 @@ export function Button({
         styles.button,
         staff && styles.square,
         compact && styles.compact,
+        large && styles.tight,
         box,
         disabled && styles.disabled,
         style,
       ]}
     >
       <View style={[styles.content, busy && styles.hidden]}>
-        {icon && <Icon name={icon} size={18} color={ink} />}
+        {icon && !large && <Icon name={icon} size={18} color={ink} />}
         <Text variant={compact ? 'label' : 'rowTitle'} bold center color={ink} style={styles.label}>
           {label}
         </Text>
@@ -85,10 +88,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
-    borderRadius: radius.pill,
+    borderRadius: radius.sheet,
   },
   square: { borderRadius: radius.control },
   compact: { minHeight: sizes.touch, alignSelf: 'flex-start', paddingHorizontal: 14 },
+  tight: { paddingHorizontal: space.md },
   disabled: { opacity: 0.4 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   hidden: { opacity: 0 },

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, space, tones, type Tone } from '@/constants/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLargeText } from './useLargeText';
 
 interface CardProps {
   title?: string;
@@ -27,12 +28,13 @@ export function Card({
   children,
   testID,
 }: CardProps): ReactElement {
-  const box = [styles.card, tone && { borderColor: tones[tone].text }, style];
+  const large = useLargeText();
+  const box = [styles.card, large && styles.tight, tone && { borderColor: tones[tone].text }, style];
   const content = (
     <>
       {title ? (
         <View style={styles.head}>
-          <View style={styles.titles}>
+          <View style={[styles.titles, large && styles.ownLine]}>
             <Text variant="heading" style={styles.title}>
               {title}
             </Text>
@@ -64,7 +66,9 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.page,
   },
+  tight: { paddingHorizontal: space.md },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md, rowGap: space.sm },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },
+  ownLine: { flexBasis: '100%' },
   title: { fontSize: 16, lineHeight: 22 },
 });

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingVertical: 36,
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.md,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.line,

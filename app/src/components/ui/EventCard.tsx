@@ -4,6 +4,7 @@ import { colors, radius, space } from '@/constants/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useLargeText } from './useLargeText';
 
 interface EventCardProps {
   time: string;
@@ -16,9 +17,10 @@ interface EventCardProps {
 }
 
 export function EventCard({ time, date, title, place, children, ...props }: EventCardProps): ReactElement {
+  const large = useLargeText();
   return (
     <Card {...props}>
-      <View style={styles.row}>
+      <View style={large ? styles.stacked : styles.row}>
         <View style={styles.when}>
           <Text bold color="tealText" style={styles.time}>
             {time}
@@ -31,7 +33,7 @@ export function EventCard({ time, date, title, place, children, ...props }: Even
           <Text variant="rowTitle">{title}</Text>
           {place ? <Text variant="detail">{place}</Text> : null}
         </View>
-        {props.onPress && <Icon name="chevron-forward" size={18} color="muted" />}
+        {props.onPress && !large && <Icon name="chevron-forward" size={18} color="muted" />}
       </View>
       {children}
     </Card>
@@ -40,9 +42,9 @@ export function EventCard({ time, date, title, place, children, ...props }: Even
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stacked: { gap: space.md },
   when: {
     minWidth: 76,
-    maxWidth: '45%',
     alignItems: 'center',
     padding: 10,
     borderWidth: 1,
@@ -51,5 +53,5 @@ const styles = StyleSheet.create({
   },
   time: { fontSize: 19, lineHeight: 25, fontVariant: ['tabular-nums'] },
   date: { letterSpacing: 0.5 },
-  what: { flex: 1, gap: 2 },
+  what: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

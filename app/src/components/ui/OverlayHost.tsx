@@ -23,7 +23,7 @@ export function OverlayHost(): ReactElement | null {
 
   useEffect(() => {
     if (!toast || !topmost) return;
-    const timer = setTimeout(() => useOverlays.setState({ toast: null }), toast.tone ? 7000 : 3500);
+    const timer = setTimeout(() => useOverlays.setState({ toast: null }), toast.until - Date.now());
     return () => clearTimeout(timer);
   }, [toast, topmost]);
 

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, space } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLargeText } from './useLargeText';
 
 interface RowProps {
   title: string;
@@ -12,7 +13,6 @@ interface RowProps {
   left?: ReactNode;
   right?: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
   danger?: boolean;
   chevron?: boolean;
   children?: ReactNode;
@@ -26,17 +26,18 @@ export function Row({
   left,
   right,
   onPress,
-  onLongPress,
   danger,
   chevron = Boolean(onPress),
   children,
   testID,
 }: RowProps): ReactElement {
+  const large = useLargeText();
+  const box = [styles.row, large && styles.stacked];
   const content = (
     <>
-      {icon && <Icon name={icon} size={22} color={danger ? 'danger' : 'secondary'} />}
+      {icon && !large && <Icon name={icon} size={22} color={danger ? 'danger' : 'secondary'} />}
       {left}
-      <View style={styles.text}>
+      <View style={[styles.text, large ? styles.ownLine : styles.fill]}>
         <Text variant="rowTitle" color={danger ? 'danger' : 'ink'}>
           {title}
         </Text>
@@ -44,15 +45,15 @@ export function Row({
         {children}
       </View>
       {right}
-      {chevron && <Icon name="chevron-forward" size={18} color="muted" />}
+      {chevron && !large && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   );
-  return onPress || onLongPress ? (
-    <Touchable testID={testID} onPress={onPress} onLongPress={onLongPress} style={styles.row}>
+  return onPress ? (
+    <Touchable testID={testID} onPress={onPress} style={box}>
       {content}
     </Touchable>
   ) : (
-    <View testID={testID} style={styles.row}>
+    <View testID={testID} style={box}>
       {content}
     </View>
   );
@@ -68,5 +69,10 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  text: { flex: 1, gap: 2 },
+  stacked: { flexWrap: 'wrap', rowGap: space.sm },
+  text: { gap: 2 },
+  fill: { flex: 1 },
+  ownLine: { width: '100%' },
 });
+
+export const rowBox: ViewStyle = styles.row;

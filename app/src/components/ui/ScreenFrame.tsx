@@ -1,15 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '@/constants/theme';
 import { useOnline } from '@/hooks/useOnline';
 import { useCommonText } from '@/i18n/common';
+import { useAnnouncement } from './announce';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useStaffLook } from './StaffLook';
 import { Text } from './Text';
+import { useLargeText } from './useLargeText';
 
 const widths = { narrow: sizes.narrow, column: sizes.column, wide: sizes.content, full: undefined };
 
@@ -48,6 +50,12 @@ export function ScreenFrame({
   const navigation = use(NavigationContext);
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const column = useColumn(width);
+  const large = useLargeText();
+
+  useAnnouncement(!online && t('offline'));
+  useEffect(() => {
+    if (title) navigation?.setOptions({ title });
+  }, [navigation, title]);
 
   function goBack(): void {
     if (typeof back === 'function') back();
@@ -75,25 +83,28 @@ export function ScreenFrame({
           },
         ]}
       >
-        {!online && (
-          <View role="status" aria-live="polite" style={styles.offline}>
-            <Icon name="cloud-offline-outline" size={16} color="warning" />
-            <Text variant="caption" bold color="warning">
-              {t('offline')}
-            </Text>
-          </View>
-        )}
+        {/* A browser announces a change only inside a region that was already there. */}
+        <View role="status">
+          {!online && (
+            <View style={styles.offline}>
+              <Icon name="cloud-offline-outline" size={16} color="warning" />
+              <Text variant="caption" bold color="warning">
+                {t('offline')}
+              </Text>
+            </View>
+          )}
+        </View>
         {title || back || action ? (
-          <View style={[column, styles.bar, Boolean(back) && styles.barWithBack]}>
+          <View style={[column, styles.bar, back ? styles.barWithBack : large && styles.barThatWraps]}>
             {back ? <IconButton icon="arrow-back" label={t('back')} onPress={goBack} /> : null}
-            <View style={styles.titles}>
+            <View style={[styles.titles, large && !back && styles.roomyTitles]}>
               {title ? (
                 <Text variant="title" numberOfLines={2} style={Boolean(back) && styles.innerTitle}>
                   {title}
                 </Text>
               ) : null}
               {subtitle ? (
-                <Text variant="detail" numberOfLines={2}>
+                <Text variant="detail" numberOfLines={2} maxFontSizeMultiplier={1.3}>
                   {subtitle}
                 </Text>
               ) : null}
@@ -133,7 +144,9 @@ const styles = StyleSheet.create({
     paddingBottom: space.md,
   },
   barWithBack: { gap: space.xs, paddingLeft: space.sm, paddingTop: space.md },
+  barThatWraps: { flexWrap: 'wrap', paddingTop: space.md },
   titles: { flex: 1 },
+  roomyTitles: { minWidth: 200 },
   innerTitle: { fontSize: 18, lineHeight: 24 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   header: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.sm },

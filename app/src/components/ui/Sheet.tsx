@@ -82,6 +82,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType={still ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -119,7 +120,7 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     paddingBottom: space.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   scroller: { flexGrow: 0 },
   body: { gap: space.lg, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.xl },
   footer: {

@@ -1,34 +1,38 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
-import { colors } from '@/constants/theme';
-import { Row } from './Row';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { colors, space } from '@/constants/theme';
+import { rowBox } from './Row';
+import { Text } from './Text';
 
 interface SwitchRowProps {
   label: string;
+  detail: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  detail?: string;
-  disabled?: boolean;
-  testID?: string;
 }
 
+// react-native-web has a colour of its own for the thumb of a switch that is on.
+const thumb = { thumbColor: colors.white, activeThumbColor: colors.white };
 const track = { false: colors.border, true: colors.teal };
 
-export function SwitchRow({ label, detail, onChange, ...props }: SwitchRowProps): ReactElement {
+export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps): ReactElement {
   return (
-    <Row
-      title={label}
-      detail={detail}
-      right={
-        <Switch
-          {...props}
-          aria-label={label}
-          onValueChange={onChange}
-          trackColor={track}
-          thumbColor={colors.white}
-          hitSlop={12}
-        />
-      }
-    />
+    <View style={rowBox}>
+      {/* The switch alone is too small for a thumb. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)} style={styles.text}>
+        <Text variant="rowTitle">{label}</Text>
+        <Text variant="detail">{detail}</Text>
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        trackColor={track}
+        {...thumb}
+        hitSlop={space.md}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ text: { flex: 1, gap: 2 } });

@@ -37,8 +37,9 @@ export function Touchable({
       {...(Platform.OS === 'web' && role !== 'button' ? ({ onKeyDown } as object) : null)}
       {...props}
       style={({ pressed, hovered }: PressableStateCallbackType & { hovered?: boolean }) => [
+        styles.focusRing,
         style,
-        hovered && (feedback === 'tint' ? styles.tintHover : styles.dimHover),
+        hovered && !props.disabled && (feedback === 'tint' ? styles.tintHover : styles.dimHover),
         pressed && (feedback === 'tint' ? styles.tintPress : styles.dimPress),
       ]}
     />
@@ -46,6 +47,8 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
+  // With no width of its own, the outline is drawn only when a browser shows keyboard focus.
+  focusRing: { outlineColor: colors.tealText, outlineOffset: 1 },
   tintHover: { backgroundColor: colors.pressed },
   tintPress: { backgroundColor: colors.hairline },
   dimHover: { opacity: 0.92 },

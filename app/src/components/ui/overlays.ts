@@ -11,7 +11,7 @@ export interface Question {
 
 interface Overlays {
   question: (Question & { answer: (agreed: boolean) => void }) | null;
-  toast: { message: string; tone?: 'danger' } | null;
+  toast: { message: string; tone?: 'danger'; until: number } | null;
   /** Mounted hosts, topmost last. */
   hosts: string[];
 }
@@ -31,6 +31,6 @@ export function confirm(question: Question): Promise<boolean> {
 }
 
 export function toast(message: string, tone?: 'danger'): void {
-  useOverlays.setState({ toast: { message, tone } });
+  useOverlays.setState({ toast: { message, tone, until: Date.now() + (tone ? 7000 : 3500) } });
   AccessibilityInfo.announceForAccessibility(message);
 }
