@@ -52,3 +52,33 @@ test('a tab whose session has ended leaves the newer session of another tab alon
   await page.reload();
   await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
 });
+
+test('a screen that an upgrade took away reloads the page, and one that the line lost does not', async ({ page }) => {
+  await page.route('**/ResetPassword-*.js', (route) => route.fulfill({ status: 404 }));
+  await page.goto('/app/');
+  const loads: string[] = [];
+  page.on('load', () => loads.push(page.url()));
+  await Promise.all([page.waitForResponse('**/app/'), button(page, /^Forgot/).click()]);
+  await expect(button(page, 'Retry')).toBeVisible();
+  expect(loads).toEqual([]);
+
+  await page.route('**/app/', async (route) => {
+    await page.unroute('**/ResetPassword-*.js');
+    await route.fulfill({ body: '<script src="/app/_expo/static/js/web/index-newer.js"></script>' });
+  });
+  await button(page, 'Retry').click();
+  await expect(button(page, 'Retry')).toBeHidden();
+  await expect.poll(() => loads).toEqual([expect.stringMatching(/\/app\/reset$/)]);
+  await expect(page.getByLabel('E-mail').last()).toBeVisible();
+});
+
+test('screens that an outage kept from downloading arrive with the connection', async ({ page, context }) => {
+  const screen = '**/ResetPassword-*.js';
+  await page.route(screen, (route) => route.abort());
+  await Promise.all([page.waitForRequest(screen), page.goto('/app/')]);
+  await context.setOffline(true);
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await page.unroute(screen);
+  const [response] = await Promise.all([page.waitForResponse(screen), context.setOffline(false)]);
+  expect(response.ok()).toBe(true);
+});

@@ -4,6 +4,7 @@ import { ScreenLoading } from '@/components/shell/ScreenLoading';
 import { ScreenBoundary } from '@/components/shell/ScreenBoundary';
 import { useOnline } from '@/hooks/useOnline';
 import type { ScreenEntry } from './entry';
+import { reloadIfOutdated } from './reloadIfOutdated';
 
 type AnyScreen = ComponentType<object>;
 
@@ -28,6 +29,7 @@ function LazyScreen({ entry, props }: { entry: ScreenEntry; props: object }): Re
       (error: unknown) => {
         console.warn(error);
         setState({ failed: true });
+        reloadIfOutdated().catch(console.warn);
       },
     );
   }, [Screen, attempt, entry, online]);

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { epochMs, type Notice } from '@scholarship/domain';
-import { randomUUID } from 'expo-crypto';
 import { onSignOut, useSession } from '@/stores/session';
 import { api } from '../api';
 import { serverNow } from '../clock';
 import { onForeground } from '../foreground';
+import { randomId } from '../randomId';
 import { socket } from '../socket';
 import { allowAlerts } from './alerts';
 import type { PushChannel } from './PushChannel';
@@ -24,7 +24,7 @@ onSignOut({ wipe: (userId) => AsyncStorage.multiRemove([deliveredKey(userId), to
 
 async function register(): Promise<string> {
   if (!(await allowAlerts())) throw new Error('Notifications are not allowed.');
-  const token = (await AsyncStorage.getItem(tokenKey)) ?? `local:${randomUUID()}`;
+  const token = (await AsyncStorage.getItem(tokenKey)) ?? `local:${randomId()}`;
   await AsyncStorage.setItem(tokenKey, token);
   return token;
 }
