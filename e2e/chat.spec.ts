@@ -96,6 +96,8 @@ test('a report hides the message at once, and a moderator’s suspension reaches
   await moderator.getByRole('button', { name: 'Suspend user' }).last().click();
   await expect(author.getByRole('textbox', { name: 'Message' })).toBeHidden();
   await expect(author.getByText(/suspended/).last()).toBeVisible();
+  await author.getByRole('button', { name: 'Back to Chat' }).click();
+  await expect(author.getByText('A moderator suspended it')).toBeVisible();
 });
 
 test('a failed send keeps its text, and reconnecting catches up with no gap or duplicate', async ({

@@ -62,7 +62,7 @@ export const useInterviewText = defineText('interview', {
     underWay: 'Şu anda',
     over: 'Saati geçti',
     place: 'Yer',
-    bring: 'Yanınızda getirecekleriniz',
+    bring: 'Getirmeniz gerekenler',
     notes: 'Notlar',
     phone: 'Vakfın telefonu',
     join: 'Mülakata katıl',

@@ -36,7 +36,9 @@ function Part({ icon, label, children }: PartProps): ReactElement {
     <View style={styles.part}>
       <View style={styles.label}>
         <Icon name={icon} size={16} color="tealText" />
-        <Text variant="overline">{label}</Text>
+        <Text variant="overline" style={styles.labelText}>
+          {label}
+        </Text>
       </View>
       {children}
     </View>
@@ -131,5 +133,6 @@ const styles = StyleSheet.create({
   when: { gap: 2 },
   part: { gap: space.xs, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
   label: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  labelText: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
 });

@@ -18,7 +18,10 @@ import { Composer } from './Composer';
 import { MessageOptions } from './MessageOptions';
 import { useRoom } from './useRoom';
 
-export default function Room({ route }: ScreenProps<'Room'>): ReactElement {
+/** Refusals that trying again cannot lift. */
+const barredCodes = ['not_member', 'suspended', 'forbidden'];
+
+export default function Room({ route, navigation }: ScreenProps<'Room'>): ReactElement {
   const t = useChatText();
   const { id } = route.params;
   const userId = useSession((session) => session.user?.id);
@@ -57,6 +60,14 @@ export default function Room({ route }: ScreenProps<'Room'>): ReactElement {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.column}
           />
+        ) : error && barredCodes.includes(error.code) ? (
+          <View style={styles.column}>
+            <Banner
+              tone="warning"
+              message={error.message}
+              action={{ label: t('backToChat'), onPress: () => navigation.popTo('Tabs', { screen: 'Chat' }) }}
+            />
+          </View>
         ) : (
           <View style={styles.column}>
             <QueryState query={{ data: history, error, refresh: join }}>

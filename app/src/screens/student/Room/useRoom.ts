@@ -1,4 +1,4 @@
-import type { ChatMessage } from '@scholarship/domain';
+import type { ChatMessage, RefusalReply } from '@scholarship/domain';
 import { useEffect, useState } from 'react';
 import { useAction, type Action } from '@/hooks/useAction';
 import { api } from '@/services/api';
@@ -8,7 +8,7 @@ import { withMessages, without, type History } from './history';
 export interface RoomState {
   history: History | undefined;
   /** Why the server refused to open the room. */
-  error: { message: string } | undefined;
+  error: RefusalReply | undefined;
   join: () => void;
   loadEarlier: Action<[], void>;
   hide: (hidden: (message: ChatMessage) => boolean) => void;
@@ -19,7 +19,7 @@ const sendJoin = (roomId: string): void => void socket.send({ type: 'join', room
 /** Each join starts again from the newest page and older pages follow its cursor, so a reconnection leaves no gap. */
 export function useRoom(roomId: string): RoomState {
   const [history, setHistory] = useState<History>();
-  const [error, setError] = useState<{ message: string }>();
+  const [error, setError] = useState<RefusalReply>();
 
   useEffect(() => {
     // A message can overtake the reply to a join.
