@@ -2,12 +2,14 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, renderHook, screen, within } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { useState, type ComponentType } from 'react';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
 import { DateField } from '@/components/ui/DateField';
 import { Dialog } from '@/components/ui/Dialog';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { confirm } from '@/components/ui/overlays';
 import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useEdits } from '@/hooks/useEdits';
 import { defineText } from '@/i18n/defineText';
@@ -80,6 +82,27 @@ test('texts count without Intl.PluralRules, as on Hermes, and leave what users w
   expect(t('days', { count: 5 })).toBe('5 gün');
   for (const name of ['<b>&', '{{name}}', '$t(hello)', '$& $1']) expect(t('hello', { name })).toBe(`Merhaba ${name}`);
   Object.assign(Intl, { PluralRules });
+});
+
+test('a failure is spoken once when it appears and again when it changes, and a standing note never', () => {
+  const spoken = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  const page = (message: string) => (
+    <>
+      <Banner tone="info" message="A note" />
+      <Banner tone="danger" title="Not saved" message={message} />
+    </>
+  );
+  render(page('No connection'));
+  screen.rerender(page('No connection'));
+  screen.rerender(page('Period closed'));
+  expect(spoken.mock.calls).toEqual([['Not saved. No connection'], ['Not saved. Period closed']]);
+});
+
+test('a switch answers a tap on its words', () => {
+  const onChange = jest.fn();
+  render(<SwitchRow label="News" detail="From foundations" value onChange={onChange} />);
+  fireEvent.press(screen.getByText('From foundations'));
+  expect(onChange.mock.calls).toEqual([[false]]);
 });
 
 test('capitals follow the language', () => {

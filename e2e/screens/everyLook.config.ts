@@ -5,6 +5,7 @@ import { everyLook, type Look } from './looks';
 export default defineConfig<{ look: Look }>({
   ...usual,
   testDir: '.',
+  testMatch: 'tour.spec.ts',
   globalSetup: '../support/seedOnce.ts',
   outputDir: '../../test-results/tour',
   projects: Object.entries(everyLook).map(([name, look]) => ({ name, use: { look } })),

@@ -121,6 +121,7 @@ export class Visitor {
   /** Checks the screen as it is at each width, and saves a picture. */
   async capture(name: string): Promise<void> {
     const { language, widths, textSize } = this.look;
+    await this.page.mouse.move(0, 0);
     for (const width of widths) {
       const shot = `${language}-${width}${textSize ? '-large' : ''}/${this.screen}-${name}`;
       await this.resize(width);

@@ -3,18 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { radius, tones, type Tone } from '@/constants/theme';
 import { Text } from './Text';
 
-export function Badge({
-  label,
-  tone = 'neutral',
-  testID,
-}: {
-  label: string;
-  tone?: Tone;
-  testID?: string;
-}): ReactElement {
+export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactElement {
   const { text, tint } = tones[tone];
   return (
-    <View testID={testID} style={styles.line}>
+    <View style={styles.line}>
       <View style={[styles.badge, { backgroundColor: tint }]}>
         <View style={[styles.dot, { backgroundColor: text }]} />
         <Text bold style={[styles.label, { color: text }]}>

@@ -23,17 +23,15 @@ interface BannerProps {
   icon?: IconName;
   action?: Action;
   children?: ReactNode;
-  testID?: string;
 }
 
-export function Banner({ message, title, tone = 'info', icon, action, children, testID }: BannerProps): ReactElement {
+export function Banner({ message, title, tone = 'info', icon, action, children }: BannerProps): ReactElement {
   const large = useLargeText();
   // These two tones tell how something went. The others are part of the page.
   const outcome = tone === 'danger' || tone === 'success';
   useAnnouncement(outcome && [title, message].filter(Boolean).join('. '));
   return (
     <View
-      testID={testID}
       role={outcome ? 'alert' : 'status'}
       style={[styles.banner, large && styles.stacked, { backgroundColor: tones[tone].tint }]}
     >

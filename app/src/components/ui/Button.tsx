@@ -26,7 +26,6 @@ export interface ButtonProps {
   compact?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export interface Action {

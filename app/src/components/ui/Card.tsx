@@ -10,24 +10,13 @@ interface CardProps {
   subtitle?: string;
   action?: ReactNode;
   onPress?: () => void;
-  label?: string;
   tone?: Tone;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
   testID?: string;
 }
 
-export function Card({
-  title,
-  subtitle,
-  action,
-  onPress,
-  label,
-  tone,
-  style,
-  children,
-  testID,
-}: CardProps): ReactElement {
+export function Card({ title, subtitle, action, onPress, tone, style, children, testID }: CardProps): ReactElement {
   const large = useLargeText();
   const box = [styles.card, large && styles.tight, tone && { borderColor: tones[tone].text }, style];
   const content = (
@@ -47,7 +36,7 @@ export function Card({
     </>
   );
   return onPress ? (
-    <Touchable testID={testID} aria-label={label} onPress={onPress} style={box}>
+    <Touchable testID={testID} onPress={onPress} style={box}>
       {content}
     </Touchable>
   ) : (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, space, tones, type Tone } from '@/constants/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -7,37 +7,26 @@ import { Touchable } from './Touchable';
 interface CountTileProps {
   label: string;
   count: number | string;
-  selected?: boolean;
-  tone?: Tone;
-  onPress?: () => void;
-  testID?: string;
+  selected: boolean;
+  tone: Tone;
+  onPress: () => void;
 }
 
-export function CountTile({ label, count, selected, tone = 'teal', onPress, testID }: CountTileProps): ReactElement {
-  const box = [styles.tile, selected && { borderColor: tones[tone].text, backgroundColor: tones[tone].tint }];
-  const content = (
-    <>
-      <Text variant="caption" bold style={selected && { color: tones[tone].text }}>
-        {label}
-      </Text>
-      <Text variant="count">{count}</Text>
-    </>
-  );
-  return onPress ? (
+export function CountTile({ label, count, selected, tone, onPress }: CountTileProps): ReactElement {
+  const { text, tint } = tones[tone];
+  return (
     <Touchable
-      testID={testID}
       {...{ 'aria-pressed': selected }}
       accessibilityState={{ selected }}
       feedback="dim"
       onPress={onPress}
-      style={box}
+      style={[styles.tile, selected && { borderColor: text, backgroundColor: tint }]}
     >
-      {content}
+      <Text variant="caption" bold style={selected && { color: text }}>
+        {label}
+      </Text>
+      <Text variant="count">{count}</Text>
     </Touchable>
-  ) : (
-    <View testID={testID} style={box}>
-      {content}
-    </View>
   );
 }
 

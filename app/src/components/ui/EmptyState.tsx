@@ -10,12 +10,11 @@ interface EmptyStateProps {
   title: string;
   detail?: string;
   action?: Action;
-  testID?: string;
 }
 
-export function EmptyState({ icon, title, detail, action, testID }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, detail, action }: EmptyStateProps): ReactElement {
   return (
-    <View testID={testID} style={styles.box}>
+    <View style={styles.box}>
       <View style={styles.disc}>
         <Icon name={icon} size={26} color="tealText" />
       </View>

@@ -4,9 +4,9 @@ import { space } from '@/constants/theme';
 import { Text } from './Text';
 
 /** A label with its value at the right, or under it when the two do not fit on a line. */
-export function Fact({ label, value, testID }: { label: string; value: ReactNode; testID?: string }): ReactElement {
+export function Fact({ label, value }: { label: string; value: ReactNode }): ReactElement {
   return (
-    <View testID={testID} style={styles.fact}>
+    <View style={styles.fact}>
       <Text variant="detail" style={styles.part}>
         {label}
       </Text>

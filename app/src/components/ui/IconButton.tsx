@@ -13,7 +13,6 @@ interface IconButtonProps {
   color?: ColorName;
   badge?: number;
   disabled?: boolean;
-  testID?: string;
 }
 
 export function IconButton({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '@/constants/theme';
 
-export function ProgressBar({ value, label, testID }: { value: number; label: string; testID?: string }): ReactElement {
+export function ProgressBar({ value, label }: { value: number; label: string }): ReactElement {
   const percent = Math.round(Math.min(1, Math.max(0, value)) * 100);
   return (
     <View
@@ -12,7 +12,6 @@ export function ProgressBar({ value, label, testID }: { value: number; label: st
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      testID={testID}
       style={styles.track}
     >
       <View style={[styles.fill, { width: `${percent}%` }]} />

@@ -7,7 +7,6 @@ import { usePullToRefresh } from './usePullToRefresh';
 export interface ScreenProps extends FrameProps {
   onRefresh?: () => unknown;
   scroll?: boolean;
-  padded?: boolean;
   centered?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
@@ -15,7 +14,6 @@ export interface ScreenProps extends FrameProps {
 export function Screen({
   onRefresh,
   scroll = true,
-  padded = true,
   centered,
   scrollRef,
   children,
@@ -30,7 +28,7 @@ export function Screen({
           ref={scrollRef}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[column, styles.content, padded && styles.padded, centered && styles.centered]}
+          contentContainerStyle={[column, styles.content, centered && styles.centered]}
         >
           {children}
         </ScrollView>
@@ -43,7 +41,12 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: space.lg, paddingBottom: space.xxl },
-  padded: { paddingHorizontal: space.gutter, paddingTop: space.sm },
+  content: {
+    flexGrow: 1,
+    gap: space.lg,
+    paddingBottom: space.xxl,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+  },
   centered: { justifyContent: 'center' },
 });

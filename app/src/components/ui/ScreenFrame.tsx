@@ -13,7 +13,7 @@ import { useStaffLook } from './StaffLook';
 import { Text } from './Text';
 import { useLargeText } from './useLargeText';
 
-const widths = { narrow: sizes.narrow, column: sizes.column, wide: sizes.content, full: undefined };
+const widths = { narrow: sizes.narrow, column: sizes.column, wide: sizes.content };
 
 export interface FrameProps {
   title?: string;
@@ -25,7 +25,6 @@ export interface FrameProps {
   footer?: ReactNode;
   width?: keyof typeof widths;
   children?: ReactNode;
-  testID?: string;
 }
 
 export function useColumn(width: FrameProps['width']): ViewStyle {
@@ -42,7 +41,6 @@ export function ScreenFrame({
   footer,
   width,
   children,
-  testID,
 }: FrameProps): ReactElement {
   const t = useCommonText();
   const online = useOnline();
@@ -71,7 +69,7 @@ export function ScreenFrame({
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" testID={testID} style={styles.page}>
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View
         style={[
           styles.page,

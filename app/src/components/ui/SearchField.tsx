@@ -10,11 +10,9 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   placeholder: string;
-  label?: string;
-  testID?: string;
 }
 
-export function SearchField({ label, ...props }: SearchFieldProps): ReactElement {
+export function SearchField(props: SearchFieldProps): ReactElement {
   const t = useCommonText();
   const [focused, setFocused] = useState(false);
   return (
@@ -23,7 +21,7 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactElement
       <TextInput
         {...props}
         role="searchbox"
-        aria-label={label ?? props.placeholder}
+        aria-label={props.placeholder}
         placeholderTextColor={colors.secondary}
         autoCapitalize="none"
         autoCorrect={false}

@@ -10,7 +10,6 @@ interface SegmentedProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: NoInfer<Value>) => void;
-  testID?: string;
 }
 
 export function Segmented<Value extends string>({
@@ -18,10 +17,9 @@ export function Segmented<Value extends string>({
   options,
   value,
   onChange,
-  testID,
 }: SegmentedProps<Value>): ReactElement {
   return (
-    <View role="tablist" aria-label={label} testID={testID} style={styles.track}>
+    <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const selected = option.value === value;
         return (

@@ -49,7 +49,7 @@ export function Sheet({
           style={[styles.sheet, floating ? [styles.floating, wide && styles.wide] : { paddingBottom: insets.bottom }]}
         >
           <View style={styles.head}>
-            <Text variant="heading" style={styles.title}>
+            <Text variant="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" color="secondary" label={t('close')} onPress={onClose} />

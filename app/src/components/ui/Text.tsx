@@ -80,7 +80,8 @@ const variants = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  base: { fontFamily: fonts.regular, color: colors.ink },
+  // A phone breaks a word that is wider than its line. Without `minWidth`, a browser pushes the neighbours out.
+  base: { minWidth: 0, fontFamily: fonts.regular, color: colors.ink },
   bold: { fontFamily: fonts.bold },
   center: { textAlign: 'center' },
 });
