@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fieldLabels, findProblems, formSteps, limits } from '@scholarship/domain';
+import { fieldLabels, findProblems, formSteps, limits, nestForm, normaliseForm } from '@scholarship/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { AccessibilityInfo, AppState, DeviceEventEmitter } from 'react-native';
 import * as fieldModule from '@/components/ui/Field';
 import * as screenModule from '@/components/ui/Screen';
 import * as textModule from '@/components/ui/Text';
+import { reusableAnswers } from '@/screens/student/ApplicationForm/prefill';
 import { problemsOf } from '@/screens/student/ApplicationForm/problems';
 import { searchUniversities } from '@/screens/student/ApplicationForm/searchUniversities';
 import { hasUnsyncedWork, wipeSession } from '@/stores/session';
@@ -266,6 +267,19 @@ test('a screen reader hears an error, a new step and where the draft is, but no 
     expect.stringMatching(/^Your answers are on this device/),
     'Your answers have reached your account.',
   ]);
+});
+
+test.each([
+  ['tr', '3,45', '12.500', '1.250,50'],
+  ['en', '3.45', '12,500', '1,250.50'],
+])('answers are copied from the last application as they are typed in %s', (language, ...typed) => {
+  const stored = { gpa: '3.45', fatherIncome: '12500', otherIncome: '1250.50', phone: '+905000000000' };
+  const values = reusableAnswers(
+    { answers: stored, consentAccepted: true, updatedAt: '2027-10-01T00:00:00Z' },
+    language,
+  );
+  expect(Object.values(values)).toEqual(['0500 000 00 00', ...typed]);
+  expect(nestForm(normaliseForm(values, Date.now())).answers).toMatchObject(stored);
 });
 
 test('a field that is full says so, since a paste may have been cut', async () => {

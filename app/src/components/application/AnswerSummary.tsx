@@ -21,6 +21,8 @@ export interface Answer {
   field: string;
   label: string;
   value: string;
+  /** Required, and not given. */
+  missing?: boolean;
 }
 
 interface AnswerSummaryProps {
@@ -30,6 +32,7 @@ interface AnswerSummaryProps {
   row?: (answer: Answer) => ReactElement;
 }
 
+const optionalField = 'answers.statement';
 const answerSteps = formSteps.filter((step) => step.fields.length > 0);
 
 export function AnswerSummary({ form, renewal, row }: AnswerSummaryProps): ReactElement {
@@ -46,12 +49,13 @@ export function AnswerSummary({ form, renewal, row }: AnswerSummaryProps): React
   function answersOf({ number: step, fields }: FormStep): Answer[] {
     const asked: FieldKey[] = renewal && step === enrollmentStep ? [...fields, 'enrollmentConfirmed'] : fields;
     return asked
-      .filter((field) => row || field !== 'answers.statement' || describe(field))
+      .filter((field) => row || field !== optionalField || describe(field))
       .map((field) => ({
         step,
         field,
         label: fieldLabels[field][language],
         value: describe(field) || t('notAnswered'),
+        missing: !describe(field) && field !== optionalField,
       }));
   }
 

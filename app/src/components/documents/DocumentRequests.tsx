@@ -1,8 +1,6 @@
 import { awaitsDecision, currentRequests, type ApplicationDetail } from '@scholarship/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
+import { Section } from '@/components/ui/Section';
 import { useDocumentText } from '@/i18n/documents';
 import { DocumentSlot } from './DocumentSlot';
 
@@ -14,22 +12,18 @@ export function DocumentRequests({ application }: { application: ApplicationDeta
 
   const waiting = requests.some((request) => !documents.some((document) => document.requestId === request.id));
   return (
-    <View style={styles.requests}>
-      <Text variant="heading" color={waiting ? 'warning' : 'ink'}>
-        {t(waiting ? 'requested' : 'answered')}
-      </Text>
+    <Section title={t(waiting ? 'requested' : 'answered')}>
       {requests.map((request) => (
         <DocumentSlot
           key={request.id}
           applicationId={id}
           status={status}
           docType={request.docType}
+          flagged
           hint={request.reason}
           documents={documents.filter((document) => document.requestId === request.id)}
         />
       ))}
-    </View>
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({ requests: { gap: space.md } });

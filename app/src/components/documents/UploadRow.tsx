@@ -24,15 +24,13 @@ export function UploadRow({ upload, onRetry }: { upload: Upload; onRetry: (uploa
       <View style={styles.row}>
         <View style={styles.file}>
           <FileLine thumbnail={<Thumbnail mimeType={mimeType} uri={resolveUri(uri)} />} name={name}>
-            {sending ? (
+            {sending && (
               <>
                 <Text variant="detail">
                   {progress < 1 ? t('uploading', { percent: Math.round(progress * 100) }) : t('checking')}
                 </Text>
                 <ProgressBar value={progress} label={name} />
               </>
-            ) : (
-              <ControlNote label={name} error={failure ?? t('uploadFailed')} />
             )}
           </FileLine>
         </View>
@@ -42,6 +40,7 @@ export function UploadRow({ upload, onRetry }: { upload: Upload; onRetry: (uploa
           onPress={() => dropUpload(upload)}
         />
       </View>
+      {!sending && <ControlNote label={name} error={failure ?? t('uploadFailed')} />}
       {!sending && <Button label={t('retry')} icon="refresh" disabled={!online} onPress={() => onRetry(upload)} />}
     </View>
   );

@@ -16,12 +16,13 @@ export function ChangeRow({
   field,
   label,
   value,
+  missing,
   onChange,
 }: Answer & { onChange: (place: Place) => void }): ReactElement {
   const t = useFormText();
   const large = useLargeText();
   const change = (
-    <Text variant="label" color="tealText">
+    <Text variant="detail" color="tealText">
       {t('change')}
     </Text>
   );
@@ -38,7 +39,9 @@ export function ChangeRow({
           </Text>
           {!large && change}
         </View>
-        <Text variant={value.length > limits.shortText ? 'body' : 'label'}>{value}</Text>
+        <Text variant={value.length > limits.shortText ? 'body' : 'label'} color={missing ? 'danger' : 'ink'}>
+          {value}
+        </Text>
         {large && change}
       </Touchable>
     </Spot>

@@ -48,6 +48,7 @@ export function DraftSummary({ period, values, attachments, onChange }: DraftSum
               {...documentPlace(period, docType)}
               label={docTypeName(docType, language)}
               value={describe(docType)}
+              missing={!attachments.attachedDocTypes.includes(docType)}
               onChange={onChange}
             />
           ))}

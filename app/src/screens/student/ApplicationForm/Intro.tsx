@@ -67,7 +67,7 @@ export function Intro({ foundation, period, applications, onLeave }: IntroProps)
 
   const buttons = last ? (
     <>
-      <Button label={t('fillFromLast')} onPress={() => start(reusableAnswers(last))} />
+      <Button label={t('fillFromLast')} onPress={() => start(reusableAnswers(last, language))} />
       <Button variant="text" label={t('startBlank')} onPress={startBlank} />
     </>
   ) : (

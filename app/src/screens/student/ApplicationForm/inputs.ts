@@ -1,5 +1,5 @@
 import { limits, type FieldKey, type TextAnswerName } from '@scholarship/domain';
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 import type { useFormText } from '@/i18n/form';
 
 export type TextKey = `answers.${TextAnswerName}` | Extract<FieldKey, `contactPerson.${string}`>;
@@ -19,7 +19,7 @@ const phone: Input = { inputMode: 'tel', placeholder: '05XX XXX XX XX' };
 export const inputs: Partial<Record<FieldKey, Input>> = {
   'answers.fullName': { ...words, autoComplete: 'name', hint: 'hintName' },
   'answers.nationalId': { ...digits, hint: 'hintNationalId' },
-  'answers.birthDate': { autoComplete: 'birthdate-full' },
+  'answers.birthDate': { autoComplete: Platform.OS === 'web' ? ('bday' as Input['autoComplete']) : 'birthdate-full' },
   'answers.phone': { ...phone, autoComplete: 'tel' },
   'answers.university': { ...words, hint: 'hintUniversity' },
   'answers.faculty': words,

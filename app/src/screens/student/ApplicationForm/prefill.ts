@@ -1,4 +1,12 @@
-import { flattenForm, formatPhone, reusableFields, type FormValues, type OwnApplication } from '@scholarship/domain';
+import {
+  describeAnswer,
+  flattenForm,
+  incomeFields,
+  reusableFields,
+  type FormValues,
+  type Language,
+  type OwnApplication,
+} from '@scholarship/domain';
 
 /** The latest submitted application, or failing that the latest draft that got past its first step. */
 export function lastApplication(applications: OwnApplication[]): OwnApplication | undefined {
@@ -9,8 +17,13 @@ export function lastApplication(applications: OwnApplication[]): OwnApplication 
     .sort((a, b) => (recency(a) < recency(b) ? 1 : -1))[0];
 }
 
-export function reusableAnswers(application: OwnApplication): FormValues {
+/** Submit stores these in a machine's form, and the student should meet them as they would type them. */
+const normalised = ['answers.phone', 'contactPerson.phone', 'answers.gpa', ...incomeFields] as const;
+
+export function reusableAnswers(application: OwnApplication, language: Language): FormValues {
   const values = flattenForm(application);
-  for (const key of ['answers.phone', 'contactPerson.phone'] as const) values[key] &&= formatPhone(values[key]);
+  for (const key of normalised) {
+    values[key] &&= describeAnswer(key, { [key]: values[key] }, language, application.updatedAt).replace('₺', '');
+  }
   return Object.fromEntries(reusableFields.filter((key) => values[key] !== undefined).map((key) => [key, values[key]]));
 }
