@@ -2,7 +2,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useStartup } from '@/hooks/useStartup';
 import { RoleGate } from '@/navigation/RoleGate';
 import { localPushChannel } from '@/services/push/localPushChannel';
@@ -22,7 +21,6 @@ export default function App({ pushChannel = localPushChannel }: { pushChannel?: 
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
       <RoleGate pushChannel={pushChannel} />
-      <OverlayHost />
     </SafeAreaProvider>
   );
 }

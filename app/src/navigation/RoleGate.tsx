@@ -3,6 +3,7 @@ import type { User } from '@scholarship/domain';
 import { Fragment, useEffect, useState, type ReactElement } from 'react';
 import { DetailKeeper } from '@/components/application/DetailKeeper';
 import { ReminderKeeper } from '@/components/interview/ReminderKeeper';
+import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useOverlays } from '@/components/ui/overlays';
 import { StaffLook } from '@/components/ui/StaffLook';
 import { colors } from '@/constants/theme';
@@ -64,6 +65,7 @@ function Visit({ user, pushChannel }: Props & { user: User | null }): ReactEleme
     >
       <Look>
         <Navigator audience={audience} />
+        <OverlayHost />
       </Look>
       {ready && audience === 'student' && <StudentServices pushChannel={pushChannel} />}
     </NavigationContainer>
