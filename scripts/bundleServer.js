@@ -20,6 +20,8 @@ export default async function bundleServer() {
     entryPoints: [{ in: 'server/src/cli/main.ts', out: 'cli' }, ...workers],
     outdir,
     bundle: true,
+    // What is imported on demand, such as the spreadsheet writer, then takes no memory until it is used.
+    splitting: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',
