@@ -13,7 +13,7 @@ type Author = { name: string; retentionMonths: number };
 export function defaultLegalTexts({ name, retentionMonths }: Author, language: Language): LegalTexts {
   return language === 'tr'
     ? {
-        privacyNotice: `6698 sayılı Kişisel Verilerin Korunması Kanunu (KVKK) kapsamında veri sorumlusu: ${name}.\n\nKimlik, iletişim, eğitim ve aile geliri bilgileriniz ile belgeleriniz, yalnızca burs başvurunuzu değerlendirmek ve bursu ödemek için bu form aracılığıyla toplanır. Taslağınız siz yazdıkça sunucuya kaydedilir; gönderene kadar vakıf göremez. Gönderdikten sonra yalnızca vakfın yetkili çalışanları görür, başka vakıflarla paylaşılmaz.\n\nHesabınızı silerseniz gönderdiğiniz başvuru, son işlemden ya da son ödemeden ${retentionMonths} ay sonra silinir. Kanunun 11. maddesindeki haklarınız için vakfa başvurabilirsiniz.`,
+        privacyNotice: `6698 sayılı Kişisel Verilerin Korunması Kanunu (KVKK) kapsamında veri sorumlusu: ${name}.\n\nKimlik, iletişim, eğitim ve aile geliri bilgileriniz ile belgeleriniz, yalnızca burs başvurunuzu değerlendirmek ve bursu ödemek için bu form aracılığıyla toplanır. Taslağınız siz yazdıkça sunucuya kaydedilir; gönderene kadar vakıf göremez. Gönderdikten sonra yalnızca vakfın yetkili görevlileri görür, başka vakıflarla paylaşılmaz.\n\nHesabınızı silerseniz gönderdiğiniz başvuru, son işlemden ya da son ödemeden ${retentionMonths} ay sonra silinir. Kanunun 11. maddesindeki haklarınız için vakfa başvurabilirsiniz.`,
         consentText: `Bu başvurudaki kişisel verilerimin ve belgelerimin ${name} tarafından burs değerlendirmesi amacıyla işlenmesine açık rıza veriyorum.`,
         declarationText:
           'Verdiğim bilgi ve belgelerin doğru olduğunu, bilgilerini paylaştığım kişileri haberdar ettiğimi beyan ederim.',

@@ -27,7 +27,7 @@ const moves: Record<Mover, Partial<Record<Status, Status[]>>> = {
   },
 };
 
-export const nextStatuses = (from: Status, mover: Mover): Status[] => moves[mover][from] ?? [];
+const nextStatuses = (from: Status, mover: Mover): Status[] => moves[mover][from] ?? [];
 export const canMove = (from: Status, to: Status, mover: Mover): boolean => nextStatuses(from, mover).includes(to);
 
 /** The legal moves that lead from one status to another, or null. The only stop on the way is `under_review`. */

@@ -5,7 +5,7 @@ export const storable = (text: string): string =>
   text.replace(/[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g, (found) => (found.length === 2 ? found : ''));
 
 /** Drops the invisible marks that come along when text is pasted. */
-export const visible = (text: string): string =>
+const visible = (text: string): string =>
   text.replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '');
 
 export const tidyText = (text: string): string => visible(storable(text)).normalize('NFC').trim();

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   compareNames,
+  faultsOf,
   fields,
   foldText,
   formatAmount,
@@ -140,4 +141,8 @@ describe('Turkish text', () => {
   });
 
   test('only what cannot be stored is dropped', () => expect(storable('a\0😀\ud83d b')).toBe('a😀 b'));
+});
+
+test.each(['email', 'day', 'time', 'amount', 'code', 'shortText'])('a blank %s is asked for, not corrected', (name) => {
+  expect(faultsOf(fields[name].safeParse(' ').error)).toEqual([{ field: '', text: messages.required }]);
 });

@@ -15,7 +15,7 @@ export function parseEduEmail(typed: string): Checked<string> {
   });
 }
 
-export function parseNickname(typed: string): Checked<string> {
+function parseNickname(typed: string): Checked<string> {
   const nickname = tidyLine(typed);
   if (nickname.length >= 2 && nickname.length <= 30) return accept(nickname);
   return reject({

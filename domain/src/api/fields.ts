@@ -18,7 +18,8 @@ function readWith<In, Out>(base: z.ZodType<In, In>, read: (input: In) => Checked
   return base.transform((input, context) => {
     const result = read(input);
     if (result.ok) return result.value;
-    context.issues.push({ code: 'custom', input, params: { text: result.text } });
+    const text = tidyLine(String(input)) ? result.text : messages.required;
+    context.issues.push({ code: 'custom', input, params: { text } });
     return z.NEVER;
   });
 }
