@@ -4,9 +4,9 @@ import type { Language } from './language';
 export const storable = (text: string): string =>
   text.replace(/[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g, (found) => (found.length === 2 ? found : ''));
 
-/** Drops the invisible marks that come along when text is pasted. */
+/** Drops the control characters and invisible marks that come along when text is pasted. */
 const visible = (text: string): string =>
-  text.replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '');
+  text.replace(/[\x01-\x08\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '');
 
 export const tidyText = (text: string): string => visible(storable(text)).normalize('NFC').trim();
 export const tidyLine = (text: string): string => tidyText(text).replace(/\s+/g, ' ');

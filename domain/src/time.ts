@@ -1,7 +1,7 @@
 import { accept, reject, type Checked } from './checked';
 import type { Language } from './language';
 import { messages } from './messages';
-import { tidyLine } from './text';
+import { foldText, tidyLine } from './text';
 
 /** A Date, an ISO 8601 timestamp or epoch milliseconds. Days are `YYYY-MM-DD` and months `YYYY-MM`. */
 export type Instant = Date | string | number;
@@ -36,9 +36,20 @@ export function addMonths(month: string, months: number): string {
 
 const twoDigits = (digits = ''): string => digits.padStart(2, '0');
 
-/** Reads `2003-01-15`, or day first as Turkey writes it: `15.01.2003`, `15/1/2003`, `15012003`. */
+const monthNames = [
+  'ocak subat mart nisan mayis haziran temmuz agustos eylul ekim kasim aralik',
+  'january february march april may june july august september october november december',
+].flatMap((year) => year.split(' '));
+
+/** Puts a month's number in place of its Turkish or English name, which may be cut short. */
+const withMonthNumber = (typed: string): string =>
+  foldText(typed).replace(/[a-z]{3,}/, (word) =>
+    String((monthNames.findIndex((name) => name.startsWith(word)) % 12) + 1),
+  );
+
+/** Reads `2003-01-15`, or day first as Turkey writes it: `15.01.2003`, `15/1/2003`, `15012003`, `15 Ocak 2003`. */
 export function parseDate(typed: string): Checked<string> {
-  const bare = tidyLine(typed);
+  const bare = withMonthNumber(typed).replace(/^(\d{4})[./-](\d\d?)[./-](\d\d?)$/, '$3.$2.$1');
   const dayFirst = /^(\d\d?)[ ,./-]+(\d\d?)[ ,./-]+(\d{4})$/.exec(bare) ?? /^(\d\d)(\d\d)(\d{4})$/.exec(bare);
   const day = dayFirst ? `${dayFirst[3]}-${twoDigits(dayFirst[2])}-${twoDigits(dayFirst[1])}` : bare;
   const real = /^(19|20|21)\d\d-\d\d-\d\d$/.test(day) && !Number.isNaN(epochMs(day)) && istanbulDay(day) === day;
@@ -46,7 +57,10 @@ export function parseDate(typed: string): Checked<string> {
 }
 
 export function parseMonth(typed: string): Checked<string> {
-  const month = tidyLine(typed).replace(/^(\d\d?)[ ./-](\d{4})$/, (_, number, year) => `${year}-${twoDigits(number)}`);
+  const month = withMonthNumber(typed).replace(
+    /^(\d\d?)[ ./-](\d{4})$/,
+    (_, number, year) => `${year}-${twoDigits(number)}`,
+  );
   return /^(19|20|21)\d\d-(0[1-9]|1[0-2])$/.test(month) ? accept(month) : reject(messages.month);
 }
 

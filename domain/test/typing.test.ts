@@ -6,6 +6,7 @@ import {
   foldText,
   formatAmount,
   formatDateInput,
+  formatDay,
   messages,
   parseAmount,
   parseDate,
@@ -99,11 +100,21 @@ test('e-mail is lower-cased without Turkish casing', () => {
 });
 
 describe('dates', () => {
-  test.each(['2003-01-15', '15.01.2003', '15/1/2003', '15012003', '15,01,2003'])('%j', (typed) =>
-    expect(parseDate(typed)).toEqual(ok('2003-01-15')),
-  );
-  test.each(['2003-02-30', '29.02.2003', '01.15.2003', '15.01.03', ''])('%j is refused', (typed) =>
+  test.each([
+    '2003-01-15',
+    '15.01.2003',
+    '15/1/2003',
+    '15012003',
+    '15,01,2003',
+    '2003/1/15',
+    '15 OCAK 2003',
+    '15-Jan-2003',
+  ])('%j', (typed) => expect(parseDate(typed)).toEqual(ok('2003-01-15')));
+  test.each(['2003-02-30', '29.02.2003', '01.15.2003', '15.01.03', '15 Oxak 2003', ''])('%j is refused', (typed) =>
     expect(parseDate(typed)).toEqual(refused(messages.date)),
+  );
+  test.each(['2027-01-06T14:00+03:00', '2027-01-06 11:00:00Z', '2027-01-06T12:00:00+0100'])('the instant %j', (typed) =>
+    expect(fields.instant.parse(typed)).toEqual(new Date('2027-01-06T11:00:00Z')),
   );
   test('a day survives being shown and typed again', () => {
     fc.assert(
@@ -111,7 +122,8 @@ describe('dates', () => {
         fc.date({ min: new Date('1930-01-01'), max: new Date('2100-01-01'), noInvalidDate: true }),
         (date) => {
           const day = date.toISOString().slice(0, 10);
-          expect(parseDate(formatDateInput(day))).toEqual(ok(day));
+          const shown = [formatDateInput(day), formatDay(day, 'tr'), formatDay(day, 'en')];
+          expect(shown.map(parseDate)).toEqual(shown.map(() => ok(day)));
         },
       ),
       seeded,
@@ -139,6 +151,9 @@ describe('Turkish text', () => {
   test('uppercase follows the language', () => {
     expect([upperCase('iletişim', 'tr'), upperCase('interview', 'en')]).toEqual(['İLETİŞİM', 'INTERVIEW']);
   });
+
+  test('pasted control characters are dropped', () =>
+    expect(fields.shortText.parse('\x1bIşık\x07\tVakfı')).toBe('Işık Vakfı'));
 
   test('only what cannot be stored is dropped', () => expect(storable('a\0😀\ud83d b')).toBe('a😀 b'));
 });

@@ -75,8 +75,9 @@ export const fields = {
   month: parsed(parseMonth),
   time: parsed(parseTime),
   instant: parsed((typed) => {
-    const shaped = /^(19|2\d)\d\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/.test(typed);
-    const date = new Date(typed);
+    const iso = typed.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+    const shaped = /^(19|2\d)\d\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/.test(iso);
+    const date = new Date(iso);
     const real = shaped && parseDate(typed.slice(0, 10)).ok && !Number.isNaN(date.getTime());
     return real ? accept(date) : reject(messages.instant);
   }),
