@@ -11,7 +11,7 @@ import { useLargeText } from './useLargeText';
 const looks = {
   primary: { ink: 'white', box: { backgroundColor: colors.ink } },
   danger: { ink: 'white', box: { backgroundColor: colors.danger } },
-  secondary: { ink: 'ink', box: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.page } },
+  secondary: { ink: 'ink', box: { borderColor: colors.border, backgroundColor: colors.page } },
   text: { ink: 'tealText', box: { paddingHorizontal: space.sm } },
   dangerText: { ink: 'danger', box: { paddingHorizontal: space.sm } },
 } satisfies Record<string, { ink: ColorName; box: ViewStyle }>;
@@ -87,6 +87,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: radius.sheet,
   },
   square: { borderRadius: radius.control },

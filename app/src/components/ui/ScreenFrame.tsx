@@ -102,7 +102,7 @@ export function ScreenFrame({
                 </Text>
               ) : null}
               {subtitle ? (
-                <Text variant="detail" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+                <Text variant="detail" numberOfLines={3} maxFontSizeMultiplier={1.3}>
                   {subtitle}
                 </Text>
               ) : null}
