@@ -58,6 +58,7 @@ test('Acceptance 12: after A blocks B, neither sees the other’s new messages i
   await a.mouse.up();
   await a.getByRole('button', { name: 'Block user' }).click();
   await a.getByRole('button', { name: 'Block', exact: true }).click();
+  await expect(a.getByText('Serçe is blocked.')).toBeVisible();
   await expect(bubble(a, 'before the block')).toBeHidden();
 
   await say(b, 'B after the block');
@@ -87,6 +88,7 @@ test('a report hides the message at once, and a moderator’s suspension reaches
   await page.getByRole('button', { name: 'Report', exact: true }).click();
   await page.getByRole('button', { name: 'Spam' }).click();
   await expect(bubble(page, 'an unwanted advert')).toBeHidden();
+  await expect(page.getByText(/^Reported/)).toBeVisible();
 
   await signIn(moderator, await demo.account('moderator@example.com'));
   await moderator.goto('/app/reports');

@@ -288,7 +288,7 @@ for (const timezoneId of ['Europe/Istanbul', 'America/Los_Angeles', 'Pacific/Kir
       await expect(shown(page, 'Last day')).toBeVisible();
       await expect(button(page, 'Apply')).toBeVisible();
       await visitAt(`${closesAt}T21:00:00Z`);
-      await expect(shown(page, 'No period is open or announced')).toBeVisible();
+      await expect(shown(page, 'No period is open or announced.')).toBeVisible();
       await expect(button(page, 'Apply')).toHaveCount(0);
       await page.unrouteAll({ behavior: 'ignoreErrors' });
     });

@@ -1,22 +1,20 @@
 import { docTypeName, formatInstant, statusLabels, type ApplicationEvent, type Language } from '@scholarship/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeMeeting } from '@/components/interview/wording';
+import { describeMeeting, describeMove } from '@/components/interview/wording';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space, tones } from '@/constants/theme';
 import { useApplicationText } from '@/i18n/applications';
-import { useInterviewText } from '@/i18n/interview';
 import { useLanguage } from '@/i18n/language';
 import { statusTones } from './StatusBadge';
 
 function detailLines({ detail }: ApplicationEvent, language: Language): string[] {
   if (detail.docType) return [docTypeName(detail.docType, language)];
-  if (!detail.startsAt) return [];
-  const when = describeMeeting(detail.startsAt, detail.place, language);
-  if (!detail.previousStartsAt) return [when];
-  const before = describeMeeting(detail.previousStartsAt, detail.previousPlace, language);
-  return [useInterviewText.t('before', { when: before }), useInterviewText.t('after', { when })];
+  const { startsAt, place, previousStartsAt, previousPlace } = detail;
+  if (!startsAt) return [];
+  if (!previousStartsAt) return [describeMeeting(startsAt, place, language)];
+  return describeMove({ startsAt: previousStartsAt, place: previousPlace }, { startsAt, place }, language);
 }
 
 export function Timeline({ events }: { events: ApplicationEvent[] }): ReactElement {
@@ -24,10 +22,12 @@ export function Timeline({ events }: { events: ApplicationEvent[] }): ReactEleme
   const language = useLanguage();
   const titleOf = ({ kind, to }: ApplicationEvent): string | null =>
     kind === 'status' ? to && statusLabels[to][language] : t(kind);
+  // Setting a date is the only way to the interview status, so that entry tells both.
+  const entries = events.filter(({ to }) => to !== 'interview');
   return (
     <View role="list" testID="timeline">
-      {events.map((event, index) => {
-        const latest = index === events.length - 1;
+      {entries.map((event, index) => {
+        const latest = index === entries.length - 1;
         const tone = tones[event.to ? statusTones[event.to] : 'teal'];
         return (
           <View key={event.id} role="listitem" style={styles.entry}>

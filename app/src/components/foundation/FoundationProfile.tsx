@@ -12,6 +12,7 @@ import { useNow } from '@/hooks/useNow';
 import { useFoundationText } from '@/i18n/foundations';
 import { callPhone, openLink, openMap, writeMail } from '@/services/handOff';
 import { AnnouncementList } from './AnnouncementList';
+import { Conditions } from './Conditions';
 import { PeriodCard } from './PeriodCard';
 
 const contactWays = [
@@ -86,13 +87,16 @@ export function FoundationProfile({ foundation, visitor }: Props): ReactElement 
         ))}
       </Section>
 
-      {(['conditions', 'about'] as const)
-        .filter((field) => foundation[field])
-        .map((field) => (
-          <Section key={field} title={t(field)}>
-            <Text selectable>{foundation[field]}</Text>
-          </Section>
-        ))}
+      {foundation.conditions !== '' && (
+        <Section title={t('conditions')}>
+          <Conditions text={foundation.conditions} />
+        </Section>
+      )}
+      {foundation.about !== '' && (
+        <Section title={t('about')}>
+          <Text selectable>{foundation.about}</Text>
+        </Section>
+      )}
 
       <Section title={t('announcements')}>
         <AnnouncementList announcements={foundation.announcements} />

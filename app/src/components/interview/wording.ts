@@ -17,6 +17,18 @@ export function describeMeeting(startsAt: string, place: string | null | undefin
   return `${formatInstant(startsAt, language)}${zone}${place ? ` · ${place}` : ''}`;
 }
 
+interface Meeting {
+  startsAt: string;
+  place: string | null | undefined;
+}
+
+/** A line for before and one for after. The place is named only when it changed. */
+export function describeMove(before: Meeting, after: Meeting, language: Language): string[] {
+  const samePlace = before.place === after.place;
+  const when = ({ startsAt, place }: Meeting): string => describeMeeting(startsAt, samePlace ? null : place, language);
+  return [useInterviewText.t('before', { when: when(before) }), useInterviewText.t('after', { when: when(after) })];
+}
+
 export function timeUntil(interview: Span, now: number): string {
   const { t } = useInterviewText;
   const minutes = Math.ceil((epochMs(interview.startsAt) - now) / minuteMs);

@@ -1,5 +1,6 @@
 import { formatDay, istanbulDay, type RetainedApplication } from '@scholarship/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { FormFailure } from '@/components/shell/FormFailure';
 import { inputKinds } from '@/components/shell/inputKinds';
 import { Button } from '@/components/ui/Button';
@@ -23,13 +24,15 @@ function Retained({ applications }: { applications: RetainedApplication[] }): Re
   return (
     <Card title={t('keptTitle')}>
       <Text color="secondary">{t(applications.length ? 'keptDetail' : 'noneKept')}</Text>
-      {applications.map(({ applicationId, foundationName, periodTitle, retentionMonths, keptUntil }) => (
-        <Row key={applicationId} title={foundationName} detail={periodTitle}>
-          <Text variant="detail">
-            {t('keptUntil', { count: retentionMonths, day: formatDay(istanbulDay(keptUntil), language) })}
-          </Text>
-        </Row>
-      ))}
+      <View>
+        {applications.map(({ applicationId, foundationName, periodTitle, retentionMonths, keptUntil }) => (
+          <Row key={applicationId} title={foundationName} detail={periodTitle}>
+            <Text variant="detail">
+              {t('keptUntil', { count: retentionMonths, day: formatDay(istanbulDay(keptUntil), language) })}
+            </Text>
+          </Row>
+        ))}
+      </View>
     </Card>
   );
 }

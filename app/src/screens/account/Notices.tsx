@@ -43,7 +43,7 @@ function NoticeRow({ notice }: { notice: Notice }): ReactElement {
     <Row icon={icons[notice.kind]} title={notice.title} detail={notice.body} onPress={() => openNotice(notice)}>
       <View style={styles.meta}>
         {!notice.readAt && <Badge tone="teal" label={t('unread')} />}
-        <Text variant="caption">{formatInstant(notice.createdAt, language)}</Text>
+        <Text variant="caption">{formatInstant(notice.createdAt, language, 'short')}</Text>
       </View>
     </Row>
   );

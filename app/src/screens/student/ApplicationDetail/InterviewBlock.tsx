@@ -9,7 +9,7 @@ import {
 } from '@scholarship/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeMeeting, timeUntil, zoneNote } from '@/components/interview/wording';
+import { describeMove, timeUntil, zoneNote } from '@/components/interview/wording';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -82,10 +82,11 @@ export function InterviewBlock({ interview, phone, now }: Props): ReactElement {
       {previousStartsAt && (
         <Banner
           title={t('moved')}
-          message={[
-            t('before', { when: describeMeeting(previousStartsAt, previousPlace, language) }),
-            t('after', { when: describeMeeting(startsAt, placeAndRoom(interview), language) }),
-          ].join('\n')}
+          message={describeMove(
+            { startsAt: previousStartsAt, place: previousPlace },
+            { startsAt, place: placeAndRoom(interview) },
+            language,
+          ).join('\n')}
         />
       )}
       {ahead && action('calendar-outline', t('addToCalendar'), () => calendar.run(), calendar.busy)}

@@ -80,17 +80,16 @@ export function StandingCard({ standing, now, onPress }: Props & { onPress: () =
       </View>
       <View style={styles.line}>
         <StatusBadge status={status} />
-        {status === 'draft' ? (
+        {status === 'draft' && (
           <Badge
             label={timeLeft(period, now, language)}
             tone={closed ? 'danger' : isClosingSoon(period, now) ? 'warning' : 'neutral'}
           />
-        ) : (
-          application && (
-            <Text variant="caption">
-              {t('updated', { day: formatDay(istanbulDay(application.updatedAt), language, 'short') })}
-            </Text>
-          )
+        )}
+        {application && (
+          <Text variant="caption">
+            {t('updated', { day: formatDay(istanbulDay(application.updatedAt), language, 'short') })}
+          </Text>
         )}
       </View>
       {status === 'draft' && !closed && <DraftProgress standing={standing} now={now} />}

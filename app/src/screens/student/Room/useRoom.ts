@@ -1,5 +1,6 @@
 import type { ChatMessage, RefusalReply } from '@scholarship/domain';
 import { useEffect, useState } from 'react';
+import { toast } from '@/components/ui/overlays';
 import { useAction, type Action } from '@/hooks/useAction';
 import { api } from '@/services/api';
 import { socket } from '@/services/socket';
@@ -11,7 +12,8 @@ export interface RoomState {
   error: RefusalReply | undefined;
   join: () => void;
   loadEarlier: Action<[], void>;
-  hide: (hidden: (message: ChatMessage) => boolean) => void;
+  /** Hides messages at once. If the request behind it fails, the room says so and brings them back. */
+  hide: (hidden: (message: ChatMessage) => boolean, request: Promise<unknown>, confirmation: string) => void;
 }
 
 const sendJoin = (roomId: string): void => void socket.send({ type: 'join', roomId, clientId: `join-${roomId}` });
@@ -60,11 +62,22 @@ export function useRoom(roomId: string): RoomState {
     setHistory((held) => (held?.nextCursor === cursor ? withMessages({ ...held, nextCursor }, items) : held));
   });
 
+  const hide: RoomState['hide'] = (hidden, request, confirmation) => {
+    setHistory((held) => held && without(held, hidden));
+    request.then(
+      () => toast(confirmation),
+      ({ message }: Error) => {
+        toast(message, 'danger');
+        sendJoin(roomId);
+      },
+    );
+  };
+
   return {
     history,
     error,
     join: () => sendJoin(roomId),
     loadEarlier,
-    hide: (hidden) => setHistory((held) => held && without(held, hidden)),
+    hide,
   };
 }
