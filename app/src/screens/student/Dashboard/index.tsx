@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatAmount, formatDay, formatMonth, istanbulDay } from '@scholarship/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { InterviewCard } from '@/components/interview/InterviewCard';
 import { OverlapWarnings } from '@/components/interview/OverlapWarnings';
 import { upcomingInterviews } from '@/components/interview/upcoming';
 import { NoticeBell } from '@/components/shell/NoticeBell';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeroCard } from '@/components/ui/HeroCard';
+import { ListScreen } from '@/components/ui/ListScreen';
 import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { space } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { useOwnApplications } from '@/hooks/useOwnApplications';
 import { useApplicationText } from '@/i18n/applications';
@@ -17,7 +19,7 @@ import { useInterviewText } from '@/i18n/interview';
 import { useLanguage } from '@/i18n/language';
 import { useSession } from '@/stores/session';
 import { useOpenStanding } from '../useOpenStanding';
-import { useStandings } from '../useStandings';
+import { useStandings, type Standing } from '../useStandings';
 import { StandingCard } from './StandingCard';
 
 export default function Dashboard(): ReactElement {
@@ -37,18 +39,17 @@ export default function Dashboard(): ReactElement {
   const [payment] = applications
     .flatMap(({ id, foundation, nextPayment }) => (nextPayment ? { id, foundation, ...nextPayment } : []))
     .sort((a, b) => a.month.localeCompare(b.month));
-  const groups = [
-    { title: t('drafts'), members: standings.filter(({ status }) => status === 'draft') },
-    { title: t('applications'), members: standings.filter(({ status }) => status !== 'draft') },
-  ].filter(({ members }) => members.length > 0);
+  const drafts = standings.filter(({ status }) => status === 'draft');
+  const sent = standings.filter(({ status }) => status !== 'draft');
 
-  return (
-    <Screen
-      title={t('greeting', { name: fullName.split(' ')[0] })}
-      subtitle={formatDay(istanbulDay(now), language, 'full')}
-      action={<NoticeBell />}
-      onRefresh={query.refresh}
-    >
+  function card({ item }: { item: Standing }): ReactElement {
+    const body = <StandingCard standing={item} now={now} onPress={() => openStanding(item)} />;
+    const title = item === drafts[0] ? t('drafts') : item === sent[0] && t('applications');
+    return <View style={styles.block}>{title ? <Section title={title}>{body}</Section> : body}</View>;
+  }
+
+  const highlights = (
+    <>
       {invitations.length > 0 && (
         <Section title={interviewText('next', { count: invitations.length })}>
           {invitations.map((invitation) => (
@@ -72,30 +73,43 @@ export default function Dashboard(): ReactElement {
           />
         </Section>
       )}
-      {groups.map(({ title, members }) => (
-        <Section key={title} title={title}>
-          {members.map((standing) => (
-            <StandingCard
-              key={standing.period.id}
-              standing={standing}
-              now={now}
-              onPress={() => openStanding(standing)}
-            />
-          ))}
-        </Section>
-      ))}
-      <QueryState query={query}>
-        {() =>
-          standings.length === 0 && (
-            <EmptyState
-              icon="school-outline"
-              title={t('empty')}
-              detail={t('emptyHint')}
-              action={{ label: t('browse'), onPress: () => navigation.navigate('Tabs', { screen: 'Foundations' }) }}
-            />
-          )
-        }
-      </QueryState>
-    </Screen>
+    </>
+  );
+  const empty = (
+    <QueryState query={query}>
+      {() => (
+        <EmptyState
+          icon="school-outline"
+          title={t('empty')}
+          detail={t('emptyHint')}
+          action={{ label: t('browse'), onPress: () => navigation.navigate('Tabs', { screen: 'Foundations' }) }}
+        />
+      )}
+    </QueryState>
+  );
+
+  return (
+    <ListScreen
+      title={t('greeting', { name: fullName.split(' ')[0] })}
+      subtitle={formatDay(istanbulDay(now), language, 'full')}
+      action={<NoticeBell />}
+      onRefresh={query.refresh}
+      list={{
+        data: [...drafts, ...sent],
+        keyExtractor: ({ period }) => period.id,
+        renderItem: card,
+        initialNumToRender: 5,
+        ListHeaderComponent: invitations.length > 0 || payment ? highlights : null,
+        ListHeaderComponentStyle: styles.highlights,
+        ListEmptyComponent: empty,
+        // Drafts begun on this device show while the rest is still loading.
+        ListFooterComponent: standings.length > 0 ? <QueryState query={query}>{() => null}</QueryState> : null,
+      }}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  highlights: { gap: space.lg, paddingBottom: space.lg },
+  block: { paddingBottom: space.md },
+});
