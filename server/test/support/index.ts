@@ -1,16 +1,18 @@
 import { afterAll, beforeAll } from '@jest/globals';
 import { sortKey, type Instant, type Role, type SignedIn } from '@scholarship/domain';
+import { eventually } from '@scholarship/testing/eventually';
+import { readOutbox } from '@scholarship/testing/outbox';
 import { openSocket, type TestSocket } from '@scholarship/testing/socket';
 import { createAccount } from '../../src/accounts/users';
 import type { Config } from '../../src/config';
 import type { Context } from '../../src/context';
 import { foundations } from '../../src/db/schema/foundations';
+import { mailQueue } from '../../src/db/schema/mail';
 import { found } from '../../src/http/refusal';
 import type { Letter } from '../../src/mail/queue';
 import { startServer, type RunningServer } from '../../src/server';
 import { createClient, type Client } from './client';
 import { freshConfig, postgresUrl } from './config';
-import { readOutbox } from './mail';
 
 export { createClient, type Answer, type Client } from './client';
 export { freshConfig, postgresUrl } from './config';
@@ -100,9 +102,11 @@ export class TestServer {
     ).id;
   }
 
+  mailSent = (): Promise<boolean> =>
+    eventually('the mail queue to empty', async () => (await this.ctx.db.$count(mailQueue)) === 0);
+
   /** Mail sent so far, oldest first. */
-  mails = async (to?: string): Promise<Letter[]> =>
-    (await readOutbox(this.ctx)).filter((mail) => !to || mail.to === to);
+  mails = (to?: string): Promise<Letter[]> => this.mailSent().then(() => readOutbox(this.ctx.config.dataDir, to));
 
   /** The 6-digit code, or the invite token, in the newest mail to an address. */
   mailedCode = async (to: string): Promise<string> => found((await this.mails(to)).at(-1)?.text.match(/\b\d{6}\b/))[0];

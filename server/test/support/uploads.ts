@@ -1,9 +1,9 @@
 import { readdir } from 'node:fs/promises';
-import path from 'node:path';
 import { addDays, istanbulDay } from '@scholarship/domain';
+import { filesDir } from '../../src/documents/storage';
 import type { Person, TestServer } from '.';
 
-export const filesFolder = (t: TestServer): string => path.join(t.ctx.config.dataDir, 'files');
+export const filesFolder = (t: TestServer): string => filesDir(t.ctx.config.dataDir);
 export const storedFiles = async (t: TestServer): Promise<string[]> =>
   (await readdir(filesFolder(t)).catch(() => [])).sort();
 

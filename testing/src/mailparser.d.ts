@@ -1,3 +1,0 @@
-declare module 'mailparser' {
-  export function simpleParser(source: string): Promise<{ text?: string }>;
-}
