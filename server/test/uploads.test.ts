@@ -2,7 +2,9 @@ import { mkdir, readFile, rename, rm, utimes, writeFile } from 'node:fs/promises
 import { request } from 'node:http';
 import path from 'node:path';
 import { PDFDocument } from '@cantoo/pdf-lib';
+import { jest } from '@jest/globals';
 import { limits } from '@scholarship/domain';
+import { blank, pdfOfSize, pdfUnpackingTo, photo, pngClaiming } from '@scholarship/testing/drills/heavyFiles';
 import sharp from 'sharp';
 import { sampleJpeg, samplePdf } from '../src/demo/files';
 import { storeBytes, sweepFiles } from '../src/documents/storage';
@@ -13,10 +15,7 @@ const t = useServer({ logLevel: 'silent' });
 const pdf = (await samplePdf()).buffer;
 const jpeg = (await sampleJpeg()).buffer;
 const heic = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'.padEnd(200, '\0'), 'latin1');
-const blank = (width, height) => sharp({ create: { width, height, channels: 3, background: 'white' } });
 const png = await sharp(jpeg).png().toBuffer();
-
-const pdfOfSize = (size) => Buffer.concat([pdf, Buffer.alloc(size - pdf.length - 6, ' '), Buffer.from('\n%%EOF')]);
 
 async function encryptedPdf(passwords) {
   const document = await PDFDocument.load(pdf);
@@ -35,14 +34,14 @@ describe('what is accepted', () => {
 
   test('a sideways 4000×3000 photo is stored upright at 1500×2000, without its location', async () => {
     const draft = await draftWithSlots(t);
-    const photo = await blank(4000, 3000)
+    const sideways = await blank(4000, 3000)
       .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '41/1 0/1 0/1' } })
       .withMetadata({ orientation: 6 })
       .jpeg()
       .toBuffer();
-    expect(await sharp(photo).metadata()).toMatchObject({ orientation: 6, exif: expect.anything() });
+    expect(await sharp(sideways).metadata()).toMatchObject({ orientation: 6, exif: expect.anything() });
     const before = await storedFiles(t);
-    const { body } = await draft.upload(photo);
+    const { body } = await draft.upload(sideways);
     const stored = await sharp(await draft.download(body)).metadata();
     expect([stored.width, stored.height, stored.exif, stored.orientation]).toEqual([1500, 2000, undefined, undefined]);
     expect(await storedFiles(t)).toEqual([...before, body.storageId].sort());
@@ -66,7 +65,7 @@ describe('what is accepted', () => {
 
   test('exactly the limit passes', async () => {
     const draft = await draftWithSlots(t);
-    expect((await draft.upload(pdfOfSize(limits.fileBytes))).body.sizeBytes).toBe(limits.fileBytes);
+    expect((await draft.upload(await pdfOfSize(limits.fileBytes))).body.sizeBytes).toBe(limits.fileBytes);
   });
 
   test.each(['NFC', 'NFD'])('a Turkish name in %s uploads and downloads under that name', async (form) => {
@@ -91,7 +90,10 @@ describe('what is refused leaves nothing behind', () => {
     ['a PDF with no pages', () => Buffer.from('%PDF-1.7\n%%EOF'), 422, /PDF is damaged/],
     ['a locked PDF', () => encryptedPdf({ userPassword: 'gizli', ownerPassword: 'owner' }), 422, /needs a password/],
     ['one byte over the limit', () => pdfOfSize(limits.fileBytes + 1), 413, /larger than 10 MB/],
-    ['too many pixels', () => blank(11_000, 11_000).jpeg({ optimiseCoding: false }).toBuffer(), 413, /120 megapixels/],
+    ['too many pixels', () => photo(11_000, 11_000), 413, /120 megapixels/],
+    ['a huge interlaced PNG', () => pngClaiming(10_000, 10_000, { interlaced: true }), 413, /25 megapixels/],
+    ['a PNG a million pixels wide', () => pngClaiming(1e6, 100), 413, /20000 pixels wide/],
+    ['a small PDF that unpacks to a great size', () => pdfUnpackingTo(100), 422, /too complex/],
   ])('%s', async (_name, make, status, message) => {
     const draft = await draftWithSlots(t);
     const before = await storedFiles(t);
@@ -130,7 +132,7 @@ describe('interruptions', () => {
   test('a connection lost mid-upload leaves nothing, and any number of retries make one document', async () => {
     const draft = await draftWithSlots(t);
     const before = await storedFiles(t);
-    const whole = new Response(uploadForm(pdfOfSize(2_000_000), { uploadId: 'once' }));
+    const whole = new Response(uploadForm(await pdfOfSize(2_000_000), { uploadId: 'once' }));
     const headers = {
       Authorization: `Bearer ${draft.student.token}`,
       'Content-Type': whole.headers.get('content-type'),
@@ -148,13 +150,26 @@ describe('interruptions', () => {
     expect(await storedFiles(t)).toHaveLength(before.length + 1);
   });
 
+  test('a commit whose answer is lost keeps its file', async () => {
+    const draft = await draftWithSlots(t);
+    const transaction = t.ctx.db.transaction.bind(t.ctx.db);
+    const lost = Object.assign(new Error(), { code: 'ECONNRESET' });
+    const spy = jest.spyOn(t.ctx.db, 'transaction');
+    spy.mockImplementationOnce((work) => transaction(work).then(() => Promise.reject(lost)));
+    expect((await draft.upload(pdf, { uploadId: 'once' })).status).toBe(503);
+    spy.mockRestore();
+    const { body } = await draft.upload(pdf, { uploadId: 'once' });
+    expect(await draft.documents()).toHaveLength(1);
+    expect((await draft.download(body)).equals(pdf)).toBe(true);
+  });
+
   test('a folder that cannot be written gives 503, and uploads resume once it can', async () => {
     const draft = await draftWithSlots(t);
     const folder = filesFolder(t);
     await mkdir(folder, { recursive: true });
     await rename(folder, `${folder}-aside`);
     await writeFile(folder, '');
-    const answer = await draft.upload(pdfOfSize(2_000_000));
+    const answer = await draft.upload(await pdfOfSize(2_000_000));
     await rm(folder);
     await rename(`${folder}-aside`, folder);
     expect([answer.status, answer.body.code]).toEqual([503, 'storage_unavailable']);

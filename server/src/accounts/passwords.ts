@@ -20,6 +20,7 @@ export function createPasswords(cost: number): Passwords {
     minThreads: 0,
     maxThreads: Math.min(4, Math.max(1, availableParallelism() - 1)),
     idleTimeout: 30_000,
+    resourceLimits: { maxYoungGenerationSizeMb: 2 },
   });
   const hash = (password: string): Promise<string> => pool.run({ secret: preHash(password), cost }, { name: 'hash' });
   return {

@@ -8,7 +8,7 @@ import type { StoredApplication } from '../db/schema/applications';
 import { documents } from '../db/schema/documents';
 import { periods } from '../db/schema/foundations';
 import type { Actor } from '../http/handler';
-import { invalid } from '../http/refusal';
+import { invalid, Refusal } from '../http/refusal';
 import { documentsOf, requestsOf } from './read';
 import { refusals } from './refusals';
 import { removeFiles } from './storage';
@@ -60,15 +60,17 @@ async function insertFiles(ctx: Context, tx: Tx, actor: Actor, id: string, files
   return attached;
 }
 
-/** Gives stored files their rows, all or none, and removes each file that did not get one. */
+/** Gives stored files their rows, all or none, and removes each file that is known to have got none. */
 export async function attachFiles(ctx: Context, actor: Actor, id: string, files: NewFile[]): Promise<Document[]> {
-  let attached: Document[] = [];
-  try {
-    attached = await ctx.db.transaction((tx) => insertFiles(ctx, tx, actor, id, files));
-    return attached;
-  } finally {
-    const kept = new Set(attached.map((document) => document.storageId));
-    const spare = files.map((file) => file.storageId).filter((storageId) => !kept.has(storageId));
-    await removeFiles(ctx, spare);
-  }
+  const storageIds = files.map((file) => file.storageId);
+  const attached = await ctx.db
+    .transaction((tx) => insertFiles(ctx, tx, actor, id, files))
+    .catch(async (error: unknown) => {
+      // After any other failure the commit may have happened unheard, so those files are left to the sweep.
+      if (error instanceof Refusal) await removeFiles(ctx, storageIds);
+      throw error;
+    });
+  const spare = storageIds.filter((storageId) => !attached.some((document) => document.storageId === storageId));
+  await removeFiles(ctx, spare);
+  return attached;
 }

@@ -2,6 +2,7 @@ import { limits } from '@scholarship/domain';
 import type { Request, Response } from 'express';
 import multer, { MulterError, type StorageEngine } from 'multer';
 import type { Context } from '../context';
+import { isFarTooLarge } from '../http/client';
 import { Refusal } from '../http/refusal';
 import { refusals } from './refusals';
 import { removeFiles, storeChunks } from './storage';
@@ -33,6 +34,7 @@ function refusalFor(error: unknown): Refusal {
 
 /** Streams the part named `file` into storage, unchecked. The caller keeps or removes it. */
 export async function receiveFile(ctx: Context, req: Request, res: Response): Promise<Received> {
+  if (isFarTooLarge(req)) throw refusals.tooLarge();
   const parse = multer({
     storage: encryptingStorage(ctx),
     defParamCharset: 'utf8',

@@ -13,6 +13,16 @@ export const refusals = {
       tr: `Görsel ${limits.imagePixels / 1e6} megapikselden büyük. Daha düşük çözünürlükle yeniden çekin.`,
       en: `The image is over ${limits.imagePixels / 1e6} megapixels. Take it again at a lower resolution.`,
     }),
+  progressiveTooLarge: (pixels: number) =>
+    new Refusal(413, 'image_too_large', {
+      tr: `Aşamalı (progressive) kaydedilmiş bir görsel en çok ${pixels / 1e6} megapiksel olabilir. Küçültüp yeniden seçin.`,
+      en: `A progressive or interlaced image can be at most ${pixels / 1e6} megapixels. Make it smaller and choose it again.`,
+    }),
+  tooWide: (pixels: number) =>
+    new Refusal(413, 'image_too_large', {
+      tr: `Görselin genişliği en çok ${pixels} piksel olabilir. Küçültüp yeniden seçin.`,
+      en: `An image can be at most ${pixels} pixels wide. Make it smaller and choose it again.`,
+    }),
   damagedPdf: () =>
     new Refusal(422, 'file_damaged', {
       tr: 'Bu PDF bozuk ya da eksik inmiş. Belgeyi yeniden indirip tekrar seçin.',
@@ -20,8 +30,8 @@ export const refusals = {
     }),
   heavyPdf: () =>
     new Refusal(422, 'file_too_complex', {
-      tr: 'Bu PDF’nin kontrolü çok uzun sürdü. Yeniden seçin; yine olmazsa belgenin fotoğrafını çekin.',
-      en: 'This PDF took too long to check. Choose it again, and if that fails, photograph the document.',
+      tr: 'Bu PDF kontrol edilemeyecek kadar karmaşık. Yeniden seçin; yine olmazsa belgenin fotoğrafını çekin.',
+      en: 'This PDF was too complex to check. Choose it again, and if that fails, photograph the document.',
     }),
   lockedPdf: () =>
     new Refusal(422, 'file_locked', {
@@ -60,4 +70,4 @@ export const refusals = {
       tr: 'Sonuçlanmış ya da geri çekilmiş bir başvuru için belge istenemez.',
       en: 'Documents cannot be requested once an application is decided or withdrawn.',
     }),
-} satisfies Record<string, () => Refusal>;
+} satisfies Record<string, (limit: number) => Refusal>;

@@ -13,7 +13,8 @@ const tagBytes = 16;
 
 type Chunks = AsyncIterable<Buffer> | Iterable<Buffer>;
 
-const folderOf = (ctx: Context): string => join(ctx.config.dataDir, 'files');
+export const filesDir = (dataDir: string): string => join(dataDir, 'files');
+const folderOf = (ctx: Context): string => filesDir(ctx.config.dataDir);
 const pathOf = (ctx: Context, storageId: string): string => join(folderOf(ctx), storageId);
 
 async function* encrypted(ctx: Context, storageId: string, chunks: Chunks): AsyncGenerator<Buffer> {

@@ -1,4 +1,4 @@
-import type { Language } from '@scholarship/domain';
+import { limits, type Language } from '@scholarship/domain';
 import type { Request } from 'express';
 import { LRUCache } from 'lru-cache';
 
@@ -12,3 +12,6 @@ const negotiated = new LRUCache<string, Language, Request>({
 
 export const languageOf = (req: Request): Language =>
   negotiated.memo(req.headers['accept-language'] ?? '*', { context: req });
+
+/** The body parsers read a body to its end before they refuse it, which is worth waiting for only near a limit. */
+export const isFarTooLarge = (req: Request): boolean => Number(req.headers['content-length']) > 2 * limits.fileBytes;
