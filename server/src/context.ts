@@ -7,6 +7,7 @@ import { openBus, type Bus } from './db/bus';
 import { openDatabase, type Database, type Db } from './db/database';
 import { createThrottles, type Throttles } from './http/throttles';
 import { checkFingerprint, deriveKeys, readSecret, type Keys } from './keys';
+import { migrationsDir } from './paths';
 
 export interface Context {
   config: Config;
@@ -36,6 +37,7 @@ export async function openContext(config: Config, now = (): Date => new Date()):
   prepareDataDir(config.dataDir);
   const database = await openDatabase(config);
   try {
+    await database.migrate(migrationsDir);
     const { db } = database;
     const keys = deriveKeys(readSecret(config));
     await checkFingerprint(db, keys);

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { filesDir } from '../documents/storage';
 
 export interface Manifest {
   schemaVersion: number;
@@ -10,7 +11,6 @@ export interface Manifest {
 // A backup is a gzipped tar of the manifest, the tables, and the data folder's own `secret.key` and `files`.
 export const manifestFile = (folder: string): string => join(folder, 'manifest.json');
 export const tablesDir = (folder: string): string => join(folder, 'tables');
-export const filesDir = (folder: string): string => join(folder, 'files');
 
 export const storedFiles = async (folder: string): Promise<string[]> =>
   existsSync(filesDir(folder)) ? readdir(filesDir(folder)) : [];

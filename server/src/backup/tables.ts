@@ -2,7 +2,6 @@ import { sql, type SQL } from 'drizzle-orm';
 import { createReadStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import type { Db, Tx } from '../db/database';
 
 // Each table is a file of JSON rows, written and read by the database itself, so both engines agree on every value.
@@ -20,14 +19,9 @@ async function tableNames(db: Db): Promise<string[]> {
   return tables.map(({ tablename }) => tablename);
 }
 
-export async function schemaVersion(db: Db): Promise<number> {
-  const [{ count }] = await select<{ count: number }>(db, sql`select count(*)::int from drizzle.__drizzle_migrations`);
-  return count;
-}
-
 export async function holdsRows(db: Db): Promise<boolean> {
   const probes = (await tableNames(db)).map((table) => sql`(select 1 from ${name(table)} limit 1)`);
-  return (await select(db, sql.join(probes, sql` union all `))).length > 0;
+  return probes.length > 0 && (await select(db, sql.join(probes, sql` union all `))).length > 0;
 }
 
 async function* linesOf(tx: Tx, table: string): AsyncGenerator<string> {
@@ -40,28 +34,21 @@ async function* linesOf(tx: Tx, table: string): AsyncGenerator<string> {
   await tx.execute(sql`close dump`);
 }
 
-/** Writes every table as it stood at one moment. */
-export function dumpTables(db: Db, folder: string): Promise<void> {
-  return db.transaction(
-    async (tx) => {
-      for (const table of await tableNames(tx)) await writeFile(fileOf(folder, table), linesOf(tx, table));
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+export async function dumpTables(tx: Tx, folder: string): Promise<void> {
+  for (const table of await tableNames(tx)) await writeFile(fileOf(folder, table), linesOf(tx, table));
 }
 
 async function loadTable(tx: Tx, folder: string, table: string): Promise<void> {
-  const lines: string[] = [];
-  const flush = (): Promise<unknown> => {
-    const rows = `[${lines.splice(0).join(',')}]`;
-    return tx.execute(
+  let rest = '';
+  // Not readline, which in newer Node also breaks lines at U+2028, and people's text can hold that.
+  for await (const chunk of createReadStream(fileOf(folder, table), { encoding: 'utf8', highWaterMark: 2 ** 20 })) {
+    const lines = (rest + chunk).split('\n');
+    rest = lines.pop()!;
+    const rows = `[${lines.join(',')}]`;
+    await tx.execute(
       sql`insert into ${name(table)} select * from json_populate_recordset(null::${name(table)}, ${rows}::text::json)`,
     );
-  };
-  for await (const line of createInterface({ input: createReadStream(fileOf(folder, table)) })) {
-    if (lines.push(line) === batchRows) await flush();
   }
-  await flush();
 }
 
 async function advanceSequences(tx: Tx): Promise<void> {

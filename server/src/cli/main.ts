@@ -1,10 +1,7 @@
 #!/usr/bin/env node
 import dotenv from 'dotenv';
 import { parseArgs } from 'node:util';
-import { backup } from '../backup/backup';
-import { restore } from '../backup/restore';
 import { loadConfig, StartError } from '../config';
-import { demo } from './demo';
 import { invite } from './invite';
 import { serve } from './serve';
 
@@ -30,11 +27,12 @@ async function main(): Promise<void> {
   const is = (command: string, operands: number): boolean =>
     positionals.slice(0, positionals.length - operands).join(' ') === command;
 
-  if (is('demo', 0)) return demo(env, values.lan);
+  // What serve does not need is loaded on demand, to keep its memory low.
+  if (is('demo', 0)) return (await import('./demo')).demo(env, values.lan);
   if (values.lan) throw new StartError('--lan is for the demo. To serve the network, set HOST and PUBLIC_URL.');
   if (is('serve', 0)) return serve(loadConfig(env));
-  if (is('backup', 1)) return backup(loadConfig(env), positionals[1]);
-  if (is('restore', 1)) return restore(loadConfig(env), positionals[1]);
+  if (is('backup', 1)) return (await import('../backup/backup')).backup(loadConfig(env), positionals[1]);
+  if (is('restore', 1)) return (await import('../backup/restore')).restore(loadConfig(env), positionals[1]);
   if (is('invite moderator', 1)) return invite(loadConfig(env), positionals[2]);
   if (is('invite staff', 2)) return invite(loadConfig(env), positionals[2], positionals[3]);
   throw new StartError(usage);

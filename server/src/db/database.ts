@@ -20,12 +20,14 @@ export interface Database {
   db: Db;
   query: (text: string, values?: unknown[]) => Promise<{ rows: unknown[] }>;
   listen: (channel: string, listener: Listener) => Promise<void>;
+  /** Applies those of the folder's migrations that the database has not had. */
+  migrate: (folder: string) => Promise<void>;
   /** The upkeep that the engine does not do by itself. */
   maintain: () => Promise<void>;
   close: () => Promise<void>;
 }
 
-/** Opens and migrates. Each driver is loaded only when chosen, since the embedded one holds much memory. */
+/** Each driver is loaded only when chosen, since the embedded one holds much memory. */
 export async function openDatabase(config: Config): Promise<Database> {
   if (config.databaseUrl) return (await import('./postgres')).openPostgres(config.databaseUrl);
   const embedded = await import('./embedded');

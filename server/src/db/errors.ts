@@ -16,6 +16,8 @@ const codeOf = (error: unknown): string => String(rootCause(error).code ?? '');
 
 export const isUniqueViolation = (error: unknown): boolean => codeOf(error) === '23505';
 
+export const isNotPermitted = (error: unknown): boolean => codeOf(error) === '42501';
+
 /** A value that its column's type cannot hold. */
 export const isBadValue = (error: unknown): boolean => /^22\w{3}$/.test(codeOf(error));
 

@@ -2,8 +2,8 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { StartError } from '../config';
-import { migrationsDir } from '../paths';
 import type { Database, Db, Listener } from './database';
+import { isNotPermitted } from './errors';
 
 const migrationLock = 7_101_001;
 const reconnectMs = 500;
@@ -12,20 +12,26 @@ const probeMs = 10_000;
 // A lost connection also fails the query that used it, which is where it is handled.
 const ignore = (): void => undefined;
 
-async function migrateOnce(options: pg.ClientConfig): Promise<void> {
-  let client: pg.Client;
+async function checkConnection(pool: pg.Pool): Promise<void> {
   try {
-    client = new pg.Client(options).on('error', ignore);
-    await client.connect();
+    await pool.query('select 1');
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new StartError(`Cannot connect to PostgreSQL (${message || code}). Start it, or correct DATABASE_URL.`);
   }
+}
+
+/** Processes that start together take turns. The lock ends with the connection. */
+async function migrateInTurn(pool: pg.Pool, migrationsFolder: string): Promise<void> {
+  const client = await pool.connect();
   try {
     await client.query('select pg_advisory_lock($1)', [migrationLock]);
-    await migrate(drizzle(client), { migrationsFolder: migrationsDir });
+    await migrate(drizzle(client), { migrationsFolder });
+  } catch (error) {
+    if (!isNotPermitted(error)) throw error;
+    throw new StartError('The user in DATABASE_URL may not create tables. Make it the owner of that database.');
   } finally {
-    await client.end();
+    client.release(true);
   }
 }
 
@@ -72,10 +78,10 @@ async function keepListening(
 
 export async function openPostgres(connectionString: string): Promise<Database> {
   const options = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
-  await migrateOnce(options);
-
   const pool = new pg.Pool({ ...options, max: 16, idleTimeoutMillis: 60_000 });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  await checkConnection(pool);
+
   const db = drizzle(pool);
   // Drizzle's own version never returns a connection whose BEGIN failed, so restarts would drain the pool.
   db.transaction = async (work, config) => {
@@ -92,6 +98,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     db: db as unknown as Db,
     query: (text, values) => pool.query(text, values),
     listen: async (channel, listener) => void stops.push(await keepListening(options, channel, listener)),
+    migrate: (folder) => migrateInTurn(pool, folder),
     maintain: () => Promise.resolve(),
     close: async () => void (await Promise.all([...stops.map((stop) => stop()), pool.end()])),
   };
