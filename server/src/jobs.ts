@@ -1,3 +1,4 @@
+import { dayMs } from '@scholarship/domain';
 import cron from 'node-cron';
 import { sweepExpired } from './accounts/sweep';
 import { eraseExpired } from './applications/retention';
@@ -17,6 +18,9 @@ const jobs: [name: string, schedule: string, run: Job][] = [
   ['files', '40 4 * * *', sweepFiles],
 ];
 
+// By default a run is dropped when a busy process comes to it a second late.
+const timing = { timezone: 'Europe/Istanbul', missedExecutionTolerance: dayMs, suppressMissedWarning: true };
+
 /** Returns a stop that waits for the jobs under way. */
 export function startJobs(ctx: Context): () => Promise<void> {
   const running = new Map<string, Promise<unknown>>();
@@ -29,7 +33,7 @@ export function startJobs(ctx: Context): () => Promise<void> {
         work.finally(() => running.delete(name)),
       );
     };
-    return cron.schedule(schedule, start, { timezone: 'Europe/Istanbul' });
+    return cron.schedule(schedule, start, timing);
   });
   return async () => {
     await Promise.all(tasks.map((task) => task.destroy()));
