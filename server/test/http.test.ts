@@ -1,8 +1,12 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { expect, jest, test } from '@jest/globals';
 import { limits } from '@scholarship/domain';
 import { loadConfig, StartError } from '../src/config';
 import { describeError } from '../src/db/errors';
 import { createClient, eventually, password, useServer } from './support';
+import { draftWithSlots } from './support/uploads';
 
 const t = useServer({ allowedOrigins: ['https://app.example.org'], trustProxy: 1 });
 
@@ -25,6 +29,34 @@ test('a body at the limit is read, and one past it is refused with the limit', a
   expect((await t.guest.try.requestReset({ body: padded(limits.jsonBytes) })).status).toBe(200);
   const over = await t.guest.try.requestReset({ body: padded(limits.jsonBytes + 1) });
   expect(over).toMatchObject({ status: 413, body: { message: expect.stringContaining('512 kB') } });
+});
+
+test('a body announced as far too large is refused before it is sent', async () => {
+  const { student, params } = await draftWithSlots(t);
+  const headers = { Authorization: `Bearer ${student.token}`, 'Content-Length': 2 ** 30 };
+  for (const path of ['/auth/login', `/applications/${params.id}/documents`]) {
+    const sending = request(t.url + path, { method: 'POST', headers });
+    sending.flushHeaders();
+    const [reply] = await once(sending, 'response');
+    sending.destroy();
+    expect(reply.statusCode).toBe(413);
+  }
+});
+
+test('a proxy that closes its connections hears the refusal of an upload, not a reset', async () => {
+  const sending = request(`${t.url}/applications/${randomUUID()}/documents`, {
+    method: 'POST',
+    headers: { Connection: 'close' },
+  });
+  const [[reply]] = await Promise.all([
+    once(sending, 'response'),
+    once(sending.end(Buffer.alloc(limits.fileBytes)), 'finish'),
+    once(
+      sending.on('response', (answer) => answer.resume()),
+      'close',
+    ),
+  ]);
+  expect(reply.statusCode).toBe(401);
 });
 
 test('problems name their fields, in the language asked for', async () => {

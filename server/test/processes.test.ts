@@ -5,6 +5,7 @@ import type { BusEvent } from '../src/db/bus';
 import { reconnectCloseCode } from '../src/http/connection';
 import { startServer } from '../src/server';
 import { createClient, eventually, freshConfig, password, postgresUrl, useServer } from './support';
+import { openPeriod, submitted } from './support/applications';
 import { chatMember } from './support/chat';
 import { administer } from './support/config';
 
@@ -18,6 +19,17 @@ test('a sign-out reaches the other server’s cache and sockets', async () => {
   await student.api.signOut();
   expect(await socket.closed).toBe(sessionEndedCloseCode);
   expect((await t.as(student, url).try.getMe()).status).toBe(401);
+});
+
+test('a notice crosses servers, and one that cannot be read makes the app connect again and catch up', async () => {
+  const [other, student, staff] = [await t.sibling(), await t.student(), await t.staff()];
+  const params = { id: (await submitted(t, student, await openPeriod(t, staff))).id };
+  const socket = await t.socket(student, other.url);
+  await staff.api.updateNotes({ params, body: { staffNote: 'Merhaba' } });
+  await eventually('the note', async () => (await socket.next('notice')).notice.kind === 'note');
+
+  await t.ctx.bus.publish(t.ctx.db, { type: 'notices', items: [[student.user.id, 'not a UUID']] });
+  expect(await socket.closed).toBe(reconnectCloseCode);
 });
 
 test('messages and blocks cross servers', async () => {

@@ -4,7 +4,8 @@ import type * as z from 'zod';
 import { bearerToken } from '../accounts/sessions';
 import type { Context } from '../context';
 import { access, assertAllowed } from './access';
-import { languageOf } from './client';
+import { isFarTooLarge, languageOf } from './client';
+import { tooLarge } from './failure';
 import type { Call, Handlers } from './handler';
 import { invalid, malformed, notFound } from './refusal';
 
@@ -13,6 +14,7 @@ type AnyHandler = (call: Record<keyof Call<RouteName>, unknown>) => Promise<unkn
 const parseJson = express.json({ limit: limits.jsonBytes, type: () => true });
 
 function readJson(req: Request, res: Response): Promise<unknown> {
+  if (isFarTooLarge(req)) throw tooLarge(limits.jsonBytes);
   return new Promise((resolve, reject) =>
     parseJson(req, res, (error?: unknown) => {
       if (error || Array.isArray(req.body)) reject(error ?? malformed());

@@ -1,4 +1,5 @@
 import { createServer, IncomingMessage, ServerResponse, type RequestListener, type Server } from 'node:http';
+import { finished } from 'node:stream/promises';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
@@ -6,7 +7,7 @@ import helmet from 'helmet';
 import type { Config } from '../config';
 import type { Context } from '../context';
 import { mountApi } from './api';
-import { languageOf } from './client';
+import { isFarTooLarge, languageOf } from './client';
 import { toRefusal } from './failure';
 import type { Handlers } from './handler';
 import { notFound } from './refusal';
@@ -54,9 +55,11 @@ const stampAndLog =
 
 const answerFailure =
   ({ log }: Context): ErrorRequestHandler =>
-  (error: unknown, req, res, _next) => {
+  async (error: unknown, req, res, _next) => {
     const refusal = toRefusal(error, log);
     if (res.headersSent) return void res.destroy();
+    // Closing on an unread body resets the connection, and a proxy then answers 502 in place of the refusal.
+    if (!res.shouldKeepAlive && !isFarTooLarge(req)) await finished(req.resume()).catch(() => undefined);
     for (const header of ['Content-Disposition', 'Content-Encoding']) res.removeHeader(header);
     if (refusal.extra.retryAfter) res.set('Retry-After', String(refusal.extra.retryAfter));
     res

@@ -77,6 +77,20 @@ export function attachSocket(
     }
   }
 
+  async function deliver(items: [userId: string, noticeId: string][]): Promise<void> {
+    if (items.length === 0) return;
+    try {
+      const ids = items.map(([, noticeId]) => noticeId);
+      for (const { userId, notice } of await loadNotices(ctx, ids)) {
+        connectionsOf(userId).forEach((connection) => connection.send({ type: 'notice', notice }));
+      }
+    } catch (error) {
+      // An app with an open socket would never ask for what it missed.
+      items.flatMap(([userId]) => connectionsOf(userId)).forEach((connection) => connection.close(reconnectCloseCode));
+      throw error;
+    }
+  }
+
   async function onEvent(event: BusEvent): Promise<void> {
     if (event.type === 'busLost') closeAll();
     if (event.type === 'sessionsEnded') {
@@ -85,12 +99,7 @@ export function attachSocket(
       );
       ended.forEach((connection) => connection.close(sessionEndedCloseCode));
     }
-    if (event.type === 'notices') {
-      const ids = event.items.flatMap(([userId, noticeId]) => (byUser.has(userId) ? [noticeId] : []));
-      for (const { userId, notice } of ids.length > 0 ? await loadNotices(ctx, ids) : []) {
-        connectionsOf(userId).forEach((connection) => connection.send({ type: 'notice', notice }));
-      }
-    }
+    if (event.type === 'notices') await deliver(event.items.filter(([userId]) => byUser.has(userId)));
   }
 
   server.on('upgrade', (req, stream, head) => void upgrade(req, stream, head));
