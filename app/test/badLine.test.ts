@@ -11,7 +11,7 @@ import { withAppState } from './support/appState';
 const moveApp = withAppState();
 const pass = (seconds: number) => jest.advanceTimersByTimeAsync(seconds * 1000);
 
-let requests: { path: string; answer(json?: unknown, bodySeconds?: number): void }[];
+let requests: { path: string; answer(json?: unknown, bodySeconds?: number): void; cut(): void }[];
 let sockets: SilentSocket[];
 let stops: (() => void)[];
 const requestsTo = (path: string) => requests.filter((request) => request.path === path);
@@ -19,12 +19,12 @@ const requestsTo = (path: string) => requests.filter((request) => request.path =
 /** Hangs until the test answers it or the app gives up. */
 function silentFetch(url: string, { signal }: RequestInit) {
   const aborted = new Promise((_, reject) => signal!.addEventListener('abort', () => reject(new Error('Aborted'))));
-  const answered = new Promise((resolve) => {
+  const answered = new Promise((resolve, reject) => {
     const answer = (json = {}, bodySeconds = 0) => {
       const body = new Promise((arrive) => setTimeout(arrive, bodySeconds * 1000, JSON.stringify(json)));
       resolve({ ok: true, status: 200, headers: new Map(), text: () => Promise.race([body, aborted]) });
     };
-    requests.push({ path: new URL(url).pathname, answer });
+    requests.push({ path: new URL(url).pathname, answer, cut: () => reject(new TypeError('Connection reset')) });
   });
   return Promise.race([answered, aborted]);
 }
@@ -89,6 +89,22 @@ describe('a request', () => {
     requests[0].answer({ items: [] }, bodySeconds);
     await pass(bodySeconds);
     expect(outcome).toHaveBeenCalledWith(expected);
+  });
+
+  test('that the line cuts is sent up to three times if it reads, and once if it writes', async () => {
+    const cutLast = () => (requests.at(-1)!.cut(), pass(0));
+    const read = outcomeOf(api.getMe());
+    await cutLast();
+    await cutLast();
+    requests[2].answer({ id: 'first' });
+    await pass(1);
+    expect(read).toHaveBeenCalledWith({ id: 'first' });
+    expect(isOnline()).toBe(true);
+
+    const write = outcomeOf(api.withdrawApplication({ params }));
+    await cutLast();
+    expect(write).toHaveBeenCalledWith('no_connection');
+    expect(requests).toHaveLength(4);
   });
 
   test('that hung through an outage does not take the recovered app offline', async () => {

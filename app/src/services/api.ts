@@ -6,7 +6,7 @@ import { expireSession, useSession } from '@/stores/session';
 import { ApiError } from './apiError';
 import { apiUrl } from './apiUrl';
 import { observeServerTime } from './clock';
-import { noteAnswer, noteSilence } from './connection';
+import { isOnline, noteAnswer, noteSilence } from './connection';
 import { pathOf } from './pathOf';
 
 export { ApiError, apiUrl, pathOf };
@@ -15,6 +15,8 @@ export { ApiError, apiUrl, pathOf };
 const repeatableWrites: RouteName[] = ['createApplication', 'saveDraft', 'submitApplication'];
 const shortWaitMs = 20_000;
 const longWaitMs = 60_000;
+/** One lost read would otherwise take the app offline, and coming back reloads every screen. */
+const readTries = 3;
 const proxyFailures = [502, 503, 504];
 
 export function requestHeaders(token = useSession.getState().token): Record<string, string> {
@@ -55,6 +57,34 @@ export function readReply<Reply>(status: number, text: string, sentHeaders = req
   throw unexpected(status);
 }
 
+/** Tries again, within the same wait, when the line cuts the request off. Undefined when no answer came. */
+async function exchange(
+  url: string,
+  init: RequestInit,
+  waitMs: number,
+  tries: number,
+): Promise<{ status: number; text: string } | undefined> {
+  const abort = new AbortController();
+  const giveUp = (): void => abort.abort();
+  let timer = setTimeout(giveUp, waitMs);
+
+  async function send(): Promise<{ status: number; text: string }> {
+    const sentAt = Date.now();
+    const response = await fetch(url, { ...init, signal: abort.signal });
+    observeServerTime(Number(response.headers.get('X-Server-Time')), sentAt);
+    // The server is there, and a long reply needs time on a slow line.
+    clearTimeout(timer);
+    timer = setTimeout(giveUp, longWaitMs);
+    return { status: response.status, text: await response.text() };
+  }
+
+  let answer;
+  for (let left = tries; left > 0 && !answer && !abort.signal.aborted; left--)
+    answer = await send().catch(() => undefined);
+  clearTimeout(timer);
+  return answer;
+}
+
 export async function request<Name extends RouteName>(
   name: Name,
   input?: RouteInput<Name>,
@@ -63,31 +93,21 @@ export async function request<Name extends RouteName>(
   const { method } = routes[name];
   const body = (input as { body?: unknown } | undefined)?.body;
   const headers = { ...requestHeaders(token), ...(body !== undefined && { 'Content-Type': 'application/json' }) };
-  const url = apiUrl + pathOf(name, input);
+  const repeatable = method === 'GET' || repeatableWrites.includes(name);
   const sender = useSession.getState().user;
   const sentAt = Date.now();
-  const abort = new AbortController();
-  const giveUp = (): void => abort.abort();
-  let timer = setTimeout(giveUp, method === 'GET' || repeatableWrites.includes(name) ? shortWaitMs : longWaitMs);
 
-  let response: Response;
-  let text: string;
-  try {
-    response = await fetch(url, { method, headers, body: JSON.stringify(body), signal: abort.signal });
-    observeServerTime(Number(response.headers.get('X-Server-Time')), sentAt);
-    // The server is there, and a long reply needs time on a slow line.
-    clearTimeout(timer);
-    timer = setTimeout(giveUp, longWaitMs);
-    text = await response.text();
-  } catch {
-    throw noConnection(sentAt);
-  } finally {
-    clearTimeout(timer);
-  }
+  const answer = await exchange(
+    apiUrl + pathOf(name, input),
+    { method, headers, body: JSON.stringify(body) },
+    repeatable ? shortWaitMs : longWaitMs,
+    method === 'GET' && isOnline() ? readTries : 1,
+  );
+  if (!answer) throw noConnection(sentAt);
   // Whatever waited for this reply would put it on the next user's screens.
   const { user } = useSession.getState();
   if (sender && user && user.id !== sender.id) throw unexpected(0);
-  return readReply(response.status, text, headers);
+  return readReply(answer.status, answer.text, headers);
 }
 
 type Api = {
