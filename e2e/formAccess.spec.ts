@@ -179,12 +179,12 @@ for (const { title, scale, viewport } of [
     await expect(button(slot('transcript'), /^Remove/)).toBeVisible();
     await next(page, 'Step 6 of 6: Consents and review');
 
-    await press(button(page, /^Change Where you live/));
+    await press(button(page, /^Change Student’s housing/));
     await expect(radio(page, 'State dormitory')).toBeFocused();
     await press(radio(page, 'Rental'), 'Space');
     await press(button(page, 'Back to review'));
-    await expect(button(page, 'Change Where you live: Rental')).toBeFocused();
-    await expect(button(page, 'Change Where you live: Rental')).toBeInViewport();
+    await expect(button(page, 'Change Student’s housing: Rental')).toBeFocused();
+    await expect(button(page, 'Change Student’s housing: Rental')).toBeInViewport();
     await look();
     await press(box(page, 'I give my explicit consent'), 'Space');
     await look();

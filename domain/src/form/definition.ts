@@ -80,7 +80,7 @@ export const fieldOptions: Partial<Record<FieldKey, FieldOption[]>> = {
     both_died: { tr: 'İkisi de vefat etti', en: 'Both died' },
   }),
   'answers.familyHome': options({
-    owned: { tr: 'Kendi evimiz', en: 'Owned' },
+    owned: { tr: 'Aileye ait', en: 'Owned' },
     rented: { tr: 'Kira', en: 'Rented' },
     other: { tr: 'Diğer', en: 'Other' },
   }),

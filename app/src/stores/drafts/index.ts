@@ -84,10 +84,7 @@ export const readDraftValues = (periodId: string): FormValues => valuesIn(useDra
 
 export interface DeviceDraft extends DraftSubject {
   periodId: string;
-  foundationId: string;
-  applicationId?: string;
   values: FormValues;
-  unsynced: boolean;
 }
 
 /**
@@ -103,12 +100,9 @@ export function useDrafts(): DeviceDraft[] {
     () =>
       Object.values(entries).map(({ draft }) => ({
         periodId: draft.period.id,
-        foundationId: draft.foundation.id,
-        applicationId: draft.applicationId,
         period: draft.period,
         foundation: draft.foundation,
         values: valuesOf(draft),
-        unsynced: isUnsynced(draft),
       })),
     [entries],
   );
