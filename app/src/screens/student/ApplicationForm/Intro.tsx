@@ -75,7 +75,8 @@ export function Intro({ foundation, period, applications, onLeave }: IntroProps)
   );
 
   return (
-    <Screen back title={t('introTitle')} subtitle={name} footer={!large && buttons}>
+    <Screen back title={t('introTitle')} subtitle={large ? undefined : name} footer={!large && buttons}>
+      {large && <Text variant="detail">{name}</Text>}
       <Text variant="heading">{period.title}</Text>
       <Point icon="calendar-outline" text={t('deadline', { day: formatDay(period.closesAt, language) })} />
       <Point icon="list-outline" text={t('introSteps')} />
