@@ -149,6 +149,26 @@ describe('one interview', () => {
     expect((await staff.try.cancelInterview({ params })).status).toBe(409);
   });
 
+  test('once its time has passed, only an interview that came before the decision is on record', async () => {
+    const [early, late] = [await oneApplicant(), await oneApplicant()];
+    const reject = ({ staff, params }: typeof early) =>
+      staff.api.changeStatus({ params, body: { from: 'interview', to: 'rejected' } });
+    await Promise.all([early.invite(), late.invite()]);
+    await reject(early);
+    t.clock.advance(new Date(first.startsAt).getTime() + 3_600_000 - t.clock.now().getTime());
+    await reject(late);
+    await early.staff.api.updateNotes({ params: early.params, body: { staffNote: 'Sonradan yazılan not' } });
+
+    const record = async ({ staff, student, params }: typeof early) => [
+      (await staff.api.listAgenda({ query: { day } })).items.length,
+      (await calendar(student, params)).component.getFirstPropertyValue('status'),
+    ];
+    expect([await record(early), await record(late)]).toEqual([
+      [0, 'CANCELLED'],
+      [1, 'CONFIRMED'],
+    ]);
+  });
+
   test('a reply needs a reason to decline, and cannot answer a time that has moved or passed', async () => {
     const { student, params, invite } = await oneApplicant();
     const reply = async (body: object) => (await student.try.replyToInterview({ params, body })).status;

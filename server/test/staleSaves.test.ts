@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { dayMs } from '@scholarship/domain';
+import { dayMs, istanbulDay } from '@scholarship/domain';
 import { useServer } from './support';
 import { approved, openPeriod, submitted } from './support/applications';
 
@@ -46,6 +46,29 @@ test('of two invitations, the later is refused; a cancelled interview counts as 
   expect((await staff.api.getApplication({ params })).interview).toMatchObject({ place });
   await staff.api.cancelInterview({ params });
   expect([(await save(1)('Merkez')).status, (await save(null)('Merkez')).status]).toEqual([409, 200]);
+});
+
+test('a batch neither moves someone a colleague has just invited, nor is held up by a withdrawal', async () => {
+  const staff = await t.staff();
+  const period = await openPeriod(t, staff);
+  const leaver = await t.student();
+  const [invited, withdrawn, waiting] = [
+    await submitted(t, await t.student(), period),
+    await submitted(t, leaver, period),
+    await submitted(t, await t.student(), period),
+  ];
+  const from = ['submitted', 'under_review'];
+  const day = istanbulDay(t.ctx.now().getTime() + 2 * dayMs);
+  const plan = { days: [day], startTime: '09:00', endTime: '17:00', slotMinutes: 30 };
+  const preview = () =>
+    staff.api.previewInterviews({ body: { applicationIds: [invited.id, withdrawn.id, waiting.id], plan, from } });
+  await leaver.api.withdrawApplication({ params: withdrawn });
+  const { assignments } = await preview();
+  await staff.api.setInterview({ params: invited, body: { startsAt: `${day}T13:00Z`, place: 'Şube' } });
+
+  const sent = await staff.try.inviteMany({ body: { place: 'Merkez', durationMinutes: 30, assignments, from } });
+  expect([sent.status, sent.body.applicationId]).toEqual([409, invited.id]);
+  expect(await preview()).toMatchObject({ assignments: [{ applicationId: waiting.id }], missing: 0 });
 });
 
 test('of two saves of one field of a period, a page or an announcement, the later is refused', async () => {

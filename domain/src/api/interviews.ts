@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { limits } from '../limits';
 import { messages } from '../messages';
 import { defaultInterviewMinutes, type Slot } from '../slots';
-import type { SubmittedStatus } from '../status';
+import { statuses, type SubmittedStatus } from '../status';
 import { fields, pageQuery, saying } from './fields';
 import { route, type Page, type SignedLink } from './route';
 import { seen } from './seen';
@@ -97,6 +97,9 @@ export const slotPlan = hours
 const batch = <Item extends z.ZodType>(item: Item): z.ZodArray<Item> =>
   z.array(item).min(1).max(limits.bulkApplications);
 
+/** The statuses to invite from. A preview leaves out whoever has another by now, and a batch is refused for them. */
+const from = z.array(z.enum(statuses)).max(statuses.length).optional();
+
 export const interviewRoutes = {
   // Staff. Setting one invites or moves; a double booking is allowed, and the app warns of it first.
   setInterview: route<Interview>()('PUT', '/applications/:id/interview', { body: interviewInput.extend({ seen }) }),
@@ -107,10 +110,11 @@ export const interviewRoutes = {
   getAgendaOverview: route<AgendaOverview>()('GET', '/interviews/overview'),
   listAgenda: route<Page<AgendaEntry>>()('GET', '/interviews', { query: pageQuery.extend({ day: fields.day }) }),
   previewInterviews: route<InterviewPreview>()('POST', '/interviews/preview', {
-    body: z.object({ applicationIds: batch(fields.id), plan: slotPlan }),
+    body: z.object({ applicationIds: batch(fields.id), plan: slotPlan, from }),
   }),
   inviteMany: route<{ invited: number }>()('POST', '/interviews/batch', {
     body: interviewVenue.extend({
+      from,
       durationMinutes: minutes,
       assignments: batch(z.object({ applicationId: fields.id, startsAt: fields.instant, room: optionalLine })),
     }),

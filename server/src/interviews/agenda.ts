@@ -9,11 +9,11 @@ import {
   type RouteQuery,
   type SubmittedStatus,
 } from '@scholarship/domain';
-import { and, count, desc, eq, gte, lt, lte, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gte, isNotNull, lt, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Tx } from '../db/database';
 import { users } from '../db/schema/accounts';
-import { applications } from '../db/schema/applications';
+import { applications, events } from '../db/schema/applications';
 import { interviews } from '../db/schema/interviews';
 import { foundationOf } from '../http/access';
 import type { Actor } from '../http/handler';
@@ -23,13 +23,27 @@ import { toInterview, toVenue } from './view';
 const itsApplication = eq(applications.id, interviews.applicationId);
 const ofFoundation = (actor: Actor): SQL => eq(interviews.foundationId, foundationOf(actor));
 
-/** A decision frees a coming slot, while an interview that was already held stays on record. */
-const onAgenda = (ctx: Context, actor: Actor): SQL | undefined =>
-  and(
-    ofFoundation(actor),
-    not(interviews.cancelled),
-    or(eq(applications.status, 'interview'), lte(interviews.startsAt, ctx.now())),
-  );
+/** A decision frees a coming slot for good, while an interview that was held before it stays on record. */
+const stands = and(
+  not(interviews.cancelled),
+  or(
+    eq(applications.status, 'interview'),
+    isNotNull(interviews.attendance),
+    sql`exists (select from ${events}
+        where ${events.applicationId} = ${applications.id} and ${events.kind} = 'status' and ${events.at} >= ${interviews.startsAt})`,
+  ),
+);
+
+const onAgenda = (actor: Actor): SQL | undefined => and(ofFoundation(actor), stands);
+
+export async function isOnAgenda(tx: Tx, applicationId: string): Promise<boolean> {
+  const found = await tx
+    .select({ id: applications.id })
+    .from(interviews)
+    .innerJoin(applications, itsApplication)
+    .where(and(eq(applications.id, applicationId), stands));
+  return found.length > 0;
+}
 
 /** What still occupies a room, leaving out the interviews that are about to be replaced. */
 export const takenSlots = (ctx: Context, tx: Tx, actor: Actor, replacedIds: string[]): Promise<Booking[]> =>
@@ -39,7 +53,7 @@ export const takenSlots = (ctx: Context, tx: Tx, actor: Actor, replacedIds: stri
     .innerJoin(applications, itsApplication)
     .where(
       and(
-        onAgenda(ctx, actor),
+        onAgenda(actor),
         gte(interviews.startsAt, new Date(ctx.now().getTime() - dayMs)),
         notInArray(interviews.applicationId, replacedIds),
       ),
@@ -56,7 +70,7 @@ export async function agendaOverview(ctx: Context, actor: Actor): Promise<Agenda
     })
     .from(interviews)
     .innerJoin(applications, itsApplication)
-    .where(onAgenda(ctx, actor))
+    .where(onAgenda(actor))
     .groupBy(day)
     .orderBy(day);
   const [last] = await ctx.db
@@ -86,7 +100,7 @@ export async function listAgenda(
     .innerJoin(users, eq(users.id, applications.studentId))
     .where(
       and(
-        onAgenda(ctx, actor),
+        onAgenda(actor),
         gte(interviews.startsAt, istanbulInstant(day)),
         lt(interviews.startsAt, istanbulInstant(addDays(day, 1))),
       ),

@@ -49,11 +49,12 @@ export function firstClash(wanted: Booking[], taken: Booking[]): Booking | undef
 export const previewInterviews = (
   ctx: Context,
   actor: Actor,
-  { applicationIds, plan }: RouteBody<'previewInterviews'>,
+  { applicationIds, plan, from }: RouteBody<'previewInterviews'>,
 ): Promise<InterviewPreview> =>
   ctx.db.transaction(async (tx) => {
-    const ids = [...new Set(applicationIds)];
-    const applicants = await lockInOrder(tx, actor, ids);
+    const chosen = await lockInOrder(tx, actor, [...new Set(applicationIds)]);
+    const applicants = chosen.filter(({ status }) => !from || from.includes(status));
+    const ids = applicants.map(({ id }) => id);
     requireInvitable(applicants);
     const slots = freeSlots(plan, await takenSlots(ctx, tx, actor, ids), ctx.now(), ids.length);
     return {
@@ -68,7 +69,7 @@ export const previewInterviews = (
 export async function inviteMany(
   ctx: Context,
   actor: Actor,
-  { assignments, ...shared }: RouteBody<'inviteMany'>,
+  { assignments, from, ...shared }: RouteBody<'inviteMany'>,
 ): Promise<{ invited: number }> {
   const listed = new Set<string>();
   for (const [index, { applicationId, startsAt }] of assignments.entries()) {
@@ -81,6 +82,8 @@ export async function inviteMany(
   await ctx.db.transaction(async (tx) => {
     await lockAgenda(tx, actor);
     const applicants = await lockInOrder(tx, actor, [...listed]);
+    const movedOn = applicants.find(({ status }) => from && !from.includes(status));
+    if (movedOn) throw refusals.movedOn(movedOn);
     const clash = firstClash(wanted, await takenSlots(ctx, tx, actor, [...listed]));
     if (clash) throw refusals.slotTaken(clash.startsAt);
     await book(

@@ -5,6 +5,7 @@ import ical, { ICalAlarmType, ICalEventStatus } from 'ical-generator';
 import type { Context } from '../context';
 import { foundations } from '../db/schema/foundations';
 import type { Actor } from '../http/handler';
+import { isOnAgenda } from './agenda';
 import { lockInterview } from './update';
 
 const words = {
@@ -23,9 +24,9 @@ export const calendarOf = (ctx: Context, actor: Actor, id: string, language: Lan
       .from(foundations)
       .where(eq(foundations.id, application.foundationId));
     const labelled = (word: Wording, value = ''): string => value && `${word[language]}: ${value}`;
+    const off = !(await isOnAgenda(tx, application.id));
     // A calendar drops an event only for a higher sequence, and a decision does not raise the stored one.
-    const decidedFirst = application.status !== 'interview' && interview.startsAt > application.updatedAt;
-    const off = interview.cancelled || decidedFirst;
+    const decidedFirst = off && !interview.cancelled;
 
     return ical({
       prodId: { company: 'Scholarship Tracker', product: 'Interviews', language: language.toUpperCase() },

@@ -29,6 +29,16 @@ export const refusals = {
       },
       { applicationId: id },
     ),
+  movedOn: ({ id, reference, status }: StoredApplication) =>
+    new Refusal(
+      409,
+      'status_changed',
+      {
+        tr: `${reference} numaralı başvurunun durumu artık “${statusLabels[status].tr}”. Hiçbir davet gönderilmedi; planı yeniden önizleyin.`,
+        en: `Application ${reference} is now “${statusLabels[status].en}”. Nobody was invited; preview the plan again.`,
+      },
+      { applicationId: id },
+    ),
   slotTaken: (startsAt: Instant) =>
     new Refusal(409, 'slot_taken', {
       tr: `${formatInstant(startsAt, 'tr')} dolu. Hiçbir davet gönderilmedi; planı yeniden önizleyin.`,
