@@ -86,6 +86,8 @@ test('the period editor names bad input, keeps what was typed and asks before di
   for (const name of ['Deadline', 'Monthly amount', 'Number of months'])
     await expect(field(page, name)).toHaveAttribute('aria-invalid', 'true');
 
+  await fill(page, { 'Monthly amount': '4500' });
+  await expect(shown(page, 'Correct the 2 fields')).toBeVisible();
   await fill(page, { Deadline: inDays(-1), 'Monthly amount': '4500', 'Number of months': '9' });
   await button(page, 'Publish').click();
   await expect(shown(page, 'Correct the field')).toBeVisible();

@@ -161,6 +161,18 @@ test('a decision on an application that a colleague has decided is refused, and 
   await expect(button(page, 'Approve')).toHaveCount(0);
 });
 
+test('Next reads on past the list’s first page', async ({ demo, page }) => {
+  const names = Array.from({ length: 52 }, (_, n) => `Aday ${'abcdefgh'[n >> 3]}${'abcdefgh'[n % 8]}`);
+  const { staff } = await foundationWith(demo, ...names);
+  await signIn(page, staff);
+  await row(page, names.pop()!).getByRole('button').click();
+  for (const name of names.reverse()) {
+    await button(page, 'Next application').click();
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+  }
+  await expect(button(page, 'Next application')).toBeDisabled();
+});
+
 test('a bulk approval reports each row, and the schedule it creates can be edited', async ({ demo, page }) => {
   const { staff, applicants } = await foundationWith(demo, 'Ayşe Çınar', 'Berk Işık');
   const [scholar, leaver] = applicants;
@@ -169,7 +181,7 @@ test('a bulk approval reports each row, and the schedule it creates can be edite
   await button(page, 'Change status').click();
   await page.getByRole('radio', { name: 'Approved' }).click();
   await leaver!.api.withdrawApplication({ params: { id: leaver!.id } });
-  await button(page, 'Change 2 applications').click();
+  await button(page, 'Approve 2').click();
   await expect(dialog(page)).toContainText(/1 of 2 changed.*Berk Işık.*Not changed.*Ayşe Çınar.*Changed/);
   await button(page, 'Done').click();
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sentLabel } from '@/components/chat/sentLabel';
 import { Badge } from '@/components/ui/Badge';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button, ButtonRow, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/ListScreen';
@@ -31,8 +31,14 @@ function ReportCard({ report }: { report: ReportInContext }): ReactElement {
     },
     { onError: (error) => toast(error.message, 'danger') },
   );
-  const act = (action: ReportAction, variant: 'primary' | 'secondary' | 'danger'): ReactElement => (
-    <Button label={t(action)} variant={variant} disabled={resolve.busy} onPress={() => void resolve.run(action)} />
+  const act = (action: ReportAction, variant: ButtonProps['variant']): ReactElement => (
+    <Button
+      label={t(action)}
+      variant={variant}
+      disabled={resolve.busy}
+      style={styles.action}
+      onPress={() => void resolve.run(action)}
+    />
   );
 
   return (
@@ -62,7 +68,7 @@ function ReportCard({ report }: { report: ReportInContext }): ReactElement {
       <ButtonRow>
         {act('dismiss', 'secondary')}
         {act('remove', 'primary')}
-        {act('suspend', 'danger')}
+        {act('suspend', 'dangerText')}
       </ButtonRow>
     </Card>
   );
@@ -94,6 +100,7 @@ export default function Reports(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
   list: { gap: space.md },
   message: { gap: 2, paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.field },
   reported: { backgroundColor: colors.dangerTint },

@@ -23,7 +23,7 @@ export function AnnouncementEditor({
     body: announcement?.body ?? '',
   });
 
-  const form = useStaffForm({ dirty, saved: announcement }, async (seen) => {
+  const form = useStaffForm({ dirty, saved: announcement, typed: values }, async (seen) => {
     const body = readInput(announcementInput, values);
     if (!announcement) await api.createAnnouncement({ body });
     else await api.updateAnnouncement({ params: { id: announcement.id }, body: { ...changed, seen: seen(changed) } });

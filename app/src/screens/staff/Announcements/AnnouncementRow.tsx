@@ -1,7 +1,9 @@
 import { formatInstant, type Announcement } from '@scholarship/domain';
 import type { ReactElement } from 'react';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useCommonText } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
@@ -32,10 +34,12 @@ export function AnnouncementRow({
   return (
     <Card testID="announcement" title={title} subtitle={formatInstant(publishedAt, language)}>
       <Text numberOfLines={4}>{body}</Text>
-      <ButtonRow>
+      <View style={styles.actions}>
         <Button compact variant="secondary" label={common('edit')} onPress={onEdit} />
-        <Button compact variant="dangerText" label={common('delete')} onPress={removal.run} />
-      </ButtonRow>
+        <IconButton icon="trash-outline" color="danger" label={common('delete')} onPress={removal.run} />
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', justifyContent: 'space-between' } });

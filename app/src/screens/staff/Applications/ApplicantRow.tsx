@@ -60,6 +60,14 @@ export function ApplicantRow({ row, onOpen }: { row: ApplicationRow; onOpen: (id
       </Text>
     </View>
   );
+  const studies = (
+    <>
+      <Text variant="detail" color="ink" numberOfLines={2}>
+        {university}
+      </Text>
+      <Text variant="caption">{optionLabel('answers.classYear', classYear, language)}</Text>
+    </>
+  );
 
   return (
     <View testID="applicant" style={[wide ? styles.row : styles.card, selected && styles.selected]}>
@@ -76,12 +84,7 @@ export function ApplicantRow({ row, onOpen }: { row: ApplicationRow; onOpen: (id
         {wide ? (
           <>
             {who}
-            <View style={columns.university}>
-              <Text variant="detail" color="ink" numberOfLines={2}>
-                {university}
-              </Text>
-              <Text variant="caption">{optionLabel('answers.classYear', classYear, language)}</Text>
-            </View>
+            <View style={columns.university}>{studies}</View>
             {figureNames.map((name) => (
               <Text key={name} variant="detail" color="ink" style={[styles.number, columns[name]]}>
                 {figures[name]}
@@ -97,9 +100,7 @@ export function ApplicantRow({ row, onOpen }: { row: ApplicationRow; onOpen: (id
               {who}
               <StatusBadge status={row.status} />
             </View>
-            <Text variant="detail">
-              {university} · {optionLabel('answers.classYear', classYear, language)}
-            </Text>
+            <View>{studies}</View>
             <View style={styles.figures}>
               {figureNames.map((name) => (
                 <View key={name}>

@@ -6,7 +6,6 @@ import {
   statusLabels,
   type BulkResult,
   type SelectedApplication,
-  type Status,
 } from '@scholarship/domain';
 import { useState, type ReactElement } from 'react';
 import { FormDialog } from '@/components/shell/FormDialog';
@@ -28,7 +27,7 @@ interface BulkProps {
   onClose: () => void;
 }
 
-const targets: Status[] = ['under_review', 'approved', 'rejected'];
+const targets = ['under_review', 'approved', 'rejected'] as const;
 
 function Report({
   applications,
@@ -64,7 +63,7 @@ export function BulkStatusDialog({ applications, onClose }: BulkProps): ReactEle
   const t = useReviewText();
   const common = useCommonText();
   const language = useLanguage();
-  const [to, setTo] = useState<Status>('under_review');
+  const [to, setTo] = useState<(typeof targets)[number]>('under_review');
   const [note, setNote] = useState('');
   const [results, setResults] = useState<BulkResult[]>();
   const count = applications.filter(({ status }) => pathTo(status, to, 'staff')).length;
@@ -78,9 +77,10 @@ export function BulkStatusDialog({ applications, onClose }: BulkProps): ReactEle
 
   // The same dialog goes on to show the results: iOS drops a modal that opens while another is closing.
   if (results) {
+    const [done, n] = [results.filter(({ ok }) => ok), results].map(({ length }) => formatNumber(length, language));
     return (
       <FormDialog
-        title={t('bulkDone', { done: results.filter(({ ok }) => ok).length, n: results.length })}
+        title={t('bulkDone', { done, n })}
         submitLabel={common('done')}
         form={{ ...send, dirty: false, submit: onClose }}
         onClose={onClose}
@@ -92,7 +92,7 @@ export function BulkStatusDialog({ applications, onClose }: BulkProps): ReactEle
   return (
     <FormDialog
       title={t('changeStatus')}
-      submitLabel={t('bulkConfirm', counted)}
+      submitLabel={t(`bulk_${to}`, counted)}
       danger={to === 'rejected'}
       disabled={count === 0}
       form={send}

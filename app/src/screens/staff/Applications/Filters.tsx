@@ -34,15 +34,17 @@ export function Filters({ filter, counts, search, onSearch, onChange }: FiltersP
   const periods = useQuery('listPeriods', { query: { limit: limits.pageRows } }).data?.items ?? [];
   return (
     <View style={styles.filters}>
-      <FilterChips
-        label={t('period')}
-        options={[
-          { value: '', label: t('allPeriods') },
-          ...periods.map(({ id, title }) => ({ value: id, label: title })),
-        ]}
-        value={filter.periodId ?? ''}
-        onChange={(periodId) => onChange({ periodId: periodId || undefined })}
-      />
+      {(periods.length > 1 || filter.periodId) && (
+        <FilterChips
+          label={t('period')}
+          options={[
+            { value: '', label: t('allPeriods') },
+            ...periods.map(({ id, title }) => ({ value: id, label: title })),
+          ]}
+          value={filter.periodId ?? ''}
+          onChange={(periodId) => onChange({ periodId: periodId || undefined })}
+        />
+      )}
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -79,7 +81,7 @@ export function Filters({ filter, counts, search, onSearch, onChange }: FiltersP
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: space.md, paddingBottom: space.sm },
+  filters: { gap: space.md, paddingBottom: space.md },
   bleed: { marginHorizontal: -space.gutter },
   tiles: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.gutter },
   tools: { gap: space.sm },

@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   count: { flexGrow: 100 },
   actions: { flexGrow: 1, flexShrink: 1, flexBasis: 320, flexWrap: 'nowrap', alignItems: 'stretch' },
-  action: { flex: 1, alignSelf: 'stretch' },
+  action: { flex: 1, alignSelf: 'stretch', paddingHorizontal: space.xs },
 });

@@ -98,15 +98,19 @@ export default function Applications({ navigation, route }: ScreenProps<'Applica
   }
 
   const total = { count: data?.total, n: formatNumber(data?.total ?? 0, language) };
+  const narrowed = Boolean(periodId || status || q || search);
+  const anyReceived = submittedStatuses.some((one) => counts?.[one]);
   const header = (
     <>
-      <Filters
-        filter={filter}
-        counts={counts}
-        search={search}
-        onSearch={setSearch}
-        onChange={(change) => (change.sort ? setSort(change.sort) : navigation.setParams(change))}
-      />
+      {(narrowed || anyReceived) && (
+        <Filters
+          filter={filter}
+          counts={counts}
+          search={search}
+          onSearch={setSearch}
+          onChange={(change) => (change.sort ? setSort(change.sort) : navigation.setParams(change))}
+        />
+      )}
       {data && list.error && !list.error.offline && (
         <Banner tone="danger" message={list.error.message} action={{ label: common('retry'), onPress: list.refresh }} />
       )}
@@ -127,22 +131,21 @@ export default function Applications({ navigation, route }: ScreenProps<'Applica
       {wide && items.length > 0 && <TableHead />}
     </>
   );
-  const nothing =
-    periodId || status || q ? (
-      <EmptyState
-        icon="search-outline"
-        title={t('noMatch')}
-        detail={t('noMatchDetail')}
-        action={{ label: t('clearFilters'), onPress: clearFilters }}
-      />
-    ) : (
-      <EmptyState
-        icon="file-tray-outline"
-        title={t('empty')}
-        detail={t('emptyDetail')}
-        action={{ label: t('seePeriods'), onPress: () => navigation.navigate('Periods') }}
-      />
-    );
+  const nothing = narrowed ? (
+    <EmptyState
+      icon="search-outline"
+      title={t('noMatch')}
+      detail={t('noMatchDetail')}
+      action={{ label: t('clearFilters'), onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyState
+      icon="file-tray-outline"
+      title={t('empty')}
+      detail={t('emptyDetail')}
+      action={{ label: t('seePeriods'), onPress: () => navigation.navigate('Periods') }}
+    />
+  );
 
   return (
     <ListScreen

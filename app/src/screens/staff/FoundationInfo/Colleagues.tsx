@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FormFailure } from '@/components/shell/FormFailure';
 import { inputKinds } from '@/components/shell/inputKinds';
-import { Avatar } from '@/components/ui/Avatar';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
@@ -37,13 +35,11 @@ function ColleagueRow({ colleague: { id, fullName, email } }: { colleague: Colle
   });
   return (
     <Row
-      left={<Avatar name={fullName} size={40} />}
-      title={fullName}
+      icon="person-outline"
+      title={mine ? `${fullName} (${t('you')})` : fullName}
       detail={email}
       right={
-        mine ? (
-          <Badge label={t('you')} />
-        ) : (
+        !mine && (
           <IconButton
             icon="person-remove-outline"
             color="danger"

@@ -40,6 +40,7 @@ export function InfoEditor({
     {
       dirty: form.dirty,
       saved: foundation,
+      typed: form.values,
       onError: ({ problems: [first] }) => {
         if (first) setPart(pageFields.some((field) => field === first.field) ? 'page' : 'legal');
       },
@@ -70,6 +71,7 @@ export function InfoEditor({
   return (
     <Screen
       title={t('title')}
+      width="column"
       action={<Button compact variant="secondary" label={t('preview')} onPress={() => setPreviewing(true)} />}
       header={
         <Segmented

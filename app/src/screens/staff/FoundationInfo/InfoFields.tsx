@@ -37,7 +37,7 @@ export function PageFields(props: FieldsProps): ReactElement {
         <Field {...bind('conditions')} multiline numberOfLines={6} hint={t('conditionsHint')} />
       </Card>
       <Card title={t('contact')} subtitle={t('contactDetail')}>
-        <FieldRow>
+        <FieldRow least={240}>
           <Field {...bind('contactEmail')} keyboardType="email-address" autoCapitalize="none" autoCorrect={false} />
           <Field {...bind('contactPhone')} keyboardType="phone-pad" />
           <Field {...bind('website')} keyboardType="url" autoCapitalize="none" autoCorrect={false} />

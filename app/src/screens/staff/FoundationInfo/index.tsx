@@ -11,7 +11,7 @@ export default function FoundationInfo({ navigation }: ScreenProps<'FoundationIn
   const query = useOwnFoundation();
   if (query.data) return <InfoEditor foundation={query.data} navigation={navigation} />;
   return (
-    <Screen title={t('title')}>
+    <Screen title={t('title')} width="column">
       <QueryState query={query}>{() => null}</QueryState>
     </Screen>
   );

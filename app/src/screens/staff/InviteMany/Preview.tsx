@@ -1,4 +1,11 @@
-import { formatDay, istanbulDay, istanbulTime, type InterviewPreview, type InterviewVenue } from '@scholarship/domain';
+import {
+  formatDay,
+  istanbulDay,
+  istanbulTime,
+  type InterviewPreview,
+  type InterviewVenue,
+  type Status,
+} from '@scholarship/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FormFailure } from '@/components/shell/FormFailure';
@@ -15,6 +22,9 @@ import { api } from '@/services/api';
 import { useStaffForm } from '../editing/useStaffForm';
 
 export interface Proposal extends InterviewPreview {
+  from: Status[];
+  /** How many were left out because their status changed after they were selected. */
+  movedOn: number;
   venue: InterviewVenue;
   durationMinutes: number;
 }
@@ -26,7 +36,7 @@ interface PreviewProps {
 }
 
 export function Preview({
-  proposal: { assignments, missing, venue, durationMinutes },
+  proposal: { assignments, missing, from, movedOn, venue, durationMinutes },
   onBack,
   onSent,
 }: PreviewProps): ReactElement {
@@ -36,6 +46,7 @@ export function Preview({
     const { invited } = await api.inviteMany({
       body: {
         ...venue,
+        from,
         durationMinutes,
         assignments: assignments.map(({ applicationId, startsAt, room }) => ({ applicationId, startsAt, room })),
       },
@@ -45,18 +56,19 @@ export function Preview({
 
   return (
     <ListScreen
-      title={t('preview')}
+      title={t('previewTitle')}
       subtitle={`${venue.place} · ${t('minutes', { n: durationMinutes })} · ${t('istanbul')}`}
       back={onBack}
       width="column"
       footer={
         <>
           <FormFailure message={send.error?.message} />
-          <FieldRow least={150}>
-            <Button label={t('changePlan')} variant="secondary" onPress={onBack} />
+          <FieldRow least={130}>
+            <Button label={t('changePlan')} variant="secondary" style={styles.button} onPress={onBack} />
             <Button
               label={t('send', { count: assignments.length + missing })}
-              disabled={missing > 0}
+              disabled={missing > 0 || assignments.length === 0}
+              style={styles.button}
               busy={send.busy}
               onPress={send.submit}
             />
@@ -66,12 +78,17 @@ export function Preview({
       list={{
         data: assignments,
         keyExtractor: ({ applicationId }) => applicationId,
-        ListHeaderComponent:
-          missing > 0 ? (
-            <Banner tone="danger" title={t('tooFew', { n: missing })} message={t('tooFewDetail')} />
-          ) : (
-            <Banner message={t('nothingSent')} />
-          ),
+        ListHeaderComponentStyle: styles.notes,
+        ListHeaderComponent: (
+          <>
+            {missing > 0 ? (
+              <Banner tone="danger" title={t('tooFew', { n: missing })} message={t('tooFewDetail')} />
+            ) : (
+              <Banner message={t('nothingSent')} />
+            )}
+            {movedOn > 0 && <Banner tone="warning" message={t('movedOn', { n: movedOn })} />}
+          </>
+        ),
         renderItem: ({ item, index }) => {
           const day = istanbulDay(item.startsAt);
           return (
@@ -100,6 +117,8 @@ export function Preview({
 }
 
 const styles = StyleSheet.create({
+  notes: { gap: space.sm },
+  button: { flexGrow: 1, paddingHorizontal: space.sm },
   day: { paddingTop: space.xl, paddingBottom: space.xs },
   time: { minWidth: 52, fontVariant: ['tabular-nums'] },
 });

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { awaitsDecision } from '@scholarship/domain';
+import { awaitsDecision, statuses } from '@scholarship/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import { FormFailure } from '@/components/shell/FormFailure';
 import { Banner } from '@/components/ui/Banner';
@@ -26,10 +26,12 @@ export default function InviteMany({ navigation }: ScreenProps<'InviteMany'>): R
   const [sentFor, setSentFor] = useState<string>();
   const [moveInvited, setMoveInvited] = useState(false);
   const undecided = selected.filter(({ status }) => awaitsDecision(status));
-  const uninvited = undecided.filter(({ status }) => status !== 'interview');
-  const invitedBefore = undecided.length - uninvited.length;
-  const onlyMoves = uninvited.length === 0;
-  const applicants = moveInvited || onlyMoves ? undecided : uninvited;
+  const invitedBefore = selected.filter(({ status }) => status === 'interview').length;
+  const onlyMoves = invitedBefore === undecided.length;
+  const from = statuses.filter(
+    (status) => awaitsDecision(status) && (status !== 'interview' || moveInvited || onlyMoves),
+  );
+  const applicants = selected.filter(({ status }) => from.includes(status));
 
   const unsent = form !== blankPlan && !sentFor;
   const guard = useDiscardGuard(unsent);
@@ -41,10 +43,12 @@ export default function InviteMany({ navigation }: ScreenProps<'InviteMany'>): R
     if (sentFor) navigation.popTo('Tabs', { screen: 'Agenda', params: { day: sentFor } });
   }, [navigation, sentFor]);
 
-  const preview = useStaffForm({ dirty: unsent }, async () => {
+  const typed = { ...form, 'pause.startTime': form.pauseStart, 'pause.endTime': form.pauseEnd };
+  const preview = useStaffForm({ dirty: unsent, typed }, async () => {
     const { plan, venue } = readPlan(form);
-    const slots = await api.previewInterviews({ body: { applicationIds: applicants.map(({ id }) => id), plan } });
-    setProposal({ ...slots, venue, durationMinutes: plan.slotMinutes });
+    const slots = await api.previewInterviews({ body: { applicationIds: applicants.map(({ id }) => id), plan, from } });
+    const movedOn = applicants.length - slots.assignments.length - slots.missing;
+    setProposal({ ...slots, movedOn, from, venue, durationMinutes: plan.slotMinutes });
   });
 
   function finish(invited: number, firstDay: string): void {

@@ -25,11 +25,14 @@ export function DeadlineEditor({
   const from = period.closesAt > today ? period.closesAt : today;
   const day = parseDate(closesAt);
 
-  const form = useStaffForm({ dirty: closesAt !== period.closesAt, saved: period }, async (seen) => {
-    const saved = await api.updatePeriod({ params: { id: period.id }, body: { closesAt, seen: seen({ closesAt }) } });
-    onClose();
-    return t('deadlineSaved', { day: formatDay(saved.closesAt, language) });
-  });
+  const form = useStaffForm(
+    { dirty: closesAt !== period.closesAt, saved: period, typed: { closesAt } },
+    async (seen) => {
+      const saved = await api.updatePeriod({ params: { id: period.id }, body: { closesAt, seen: seen({ closesAt }) } });
+      onClose();
+      return t('deadlineSaved', { day: formatDay(saved.closesAt, language) });
+    },
+  );
 
   return (
     <FormDialog title={t('extendTitle')} form={form} onClose={onClose}>

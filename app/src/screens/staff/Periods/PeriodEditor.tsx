@@ -41,7 +41,8 @@ export function PeriodEditor({ start, period, today, knownDocTypes, onClose }: P
   const form = useEdits(start);
   const { values, set } = form;
 
-  const save = useStaffForm({ dirty: form.dirty, saved: period }, async (seen) => {
+  const typed = { ...values, 'hints.minGpa': values.minGpa, 'hints.maxHouseholdIncome': values.maxHouseholdIncome };
+  const save = useStaffForm({ dirty: form.dirty, saved: period, typed }, async (seen) => {
     const body = readPeriod(values);
     if (period) {
       const changes = changesBetween(readPeriod(start), body);

@@ -2,6 +2,7 @@ import {
   daysLeft,
   formatAmount,
   formatDay,
+  formatNumber,
   isClosingSoon,
   neededDocTypes,
   periodState,
@@ -59,6 +60,7 @@ export function PeriodSummary({ period, now, onEdit, onExtend, onCopy, onOpen }:
   return (
     <Card testID="period">
       <View style={styles.facts}>
+        <Text variant="heading">{period.title}</Text>
         <View style={styles.badges}>
           <Badge label={t(state)} tone={stateTones[state]} />
           {state === 'open' && (
@@ -69,7 +71,6 @@ export function PeriodSummary({ period, now, onEdit, onExtend, onCopy, onOpen }:
           )}
           {period.type === 'continuation' && <Badge label={t('continuation')} tone="teal" />}
         </View>
-        <Text variant="heading">{period.title}</Text>
         <Text variant="detail">{`${formatDay(period.opensAt, language)} – ${formatDay(period.closesAt, language)}`}</Text>
         <Text variant="detail">
           {`${t('terms', { amount: formatAmount(period.monthlyAmount, language), count: period.paymentMonths })} · ${t('documentCount', { count: neededDocTypes(period).length })}`}
@@ -81,7 +82,7 @@ export function PeriodSummary({ period, now, onEdit, onExtend, onCopy, onOpen }:
           {submittedStatuses.map((status) => (
             <Touchable key={status} onPress={() => onOpen(status)} style={[styles.count, wide && styles.countInLine]}>
               <Text variant="rowTitle" color={period.counts[status] ? 'ink' : 'secondary'}>
-                {period.counts[status]}
+                {formatNumber(period.counts[status], language)}
               </Text>
               <Text variant="caption">{statusLabels[status][language]}</Text>
             </Touchable>
@@ -92,8 +93,8 @@ export function PeriodSummary({ period, now, onEdit, onExtend, onCopy, onOpen }:
       )}
 
       <ButtonRow>
-        <Button compact variant="secondary" label={common('edit')} onPress={onEdit} />
-        <Button compact variant="secondary" label={t('extend')} onPress={onExtend} />
+        <Button compact variant="secondary" label={common('edit')} style={styles.button} onPress={onEdit} />
+        <Button compact variant="secondary" label={t('extend')} style={styles.button} onPress={onExtend} />
         <View style={styles.trailing}>
           <IconButton icon="copy-outline" color="secondary" label={t('copy')} onPress={onCopy} />
           {!received && (
@@ -107,7 +108,7 @@ export function PeriodSummary({ period, now, onEdit, onExtend, onCopy, onOpen }:
 
 const styles = StyleSheet.create({
   facts: { gap: 2 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginBottom: 6 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginVertical: 6 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   count: {
     flexGrow: 1,
@@ -119,5 +120,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.pressed,
   },
   countInLine: { flexBasis: '15%', paddingHorizontal: space.md },
+  button: { paddingHorizontal: 10 },
   trailing: { flexDirection: 'row', marginLeft: 'auto' },
 });

@@ -1,4 +1,4 @@
-import { formatDay, istanbulDay, istanbulTime, type ApplicationDetail } from '@scholarship/domain';
+import { formatDay, isOutsideIstanbul, istanbulDay, istanbulTime, type ApplicationDetail } from '@scholarship/domain';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -12,7 +12,7 @@ import { placeLine } from '../reviewing/interviewForm';
 import { AttendanceChips, ReplyLine } from '../reviewing/InterviewState';
 
 export function InterviewPanel({
-  application: { id, status, interview },
+  application: { id, status, interview, events },
   onEdit,
 }: {
   application: ApplicationDetail;
@@ -37,16 +37,21 @@ export function InterviewPanel({
       <Banner tone="warning" message={t('needsDate')} action={{ label: t('setDate'), onPress: onEdit }} />
     ) : null;
 
+  // A decision that came before the interview called it off.
+  const held = interview.attendance || events.some(({ kind, at }) => kind === 'status' && at >= interview.startsAt);
+  if (!open && !held) return null;
+
   const day = istanbulDay(interview.startsAt);
+  const zone = isOutsideIstanbul(interview.startsAt) ? ` · ${t('istanbul')}` : '';
   return (
     <EventCard
       testID="staff-interview"
       time={istanbulTime(interview.startsAt)}
       date={formatDay(day, language, 'short')}
       title={placeLine(interview)}
-      place={`${formatDay(day, language, 'full')} · ${t('minutes', { n: interview.durationMinutes })} · ${t('istanbul')}`}
+      place={`${formatDay(day, language, 'full')}\n${t('minutes', { n: interview.durationMinutes })}${zone}`}
     >
-      <ReplyLine interview={interview} />
+      {open && <ReplyLine interview={interview} />}
       {(['address', 'meetingUrl', 'bring', 'notes'] as const)
         .filter((name) => interview[name])
         .map((name) => (

@@ -26,7 +26,7 @@ export function NotesDialog({ application, onClose }: DialogProps): ReactElement
   const common = useCommonText();
   const saved = notesOf(application);
   const { values, changed, set, dirty } = useEdits(saved);
-  const form = useStaffForm({ dirty, saved }, async (seen) => {
+  const form = useStaffForm({ dirty, saved, typed: values }, async (seen) => {
     await api.updateNotes({ params: { id: application.id }, body: { ...changed, seen: seen(changed) } });
     onClose();
     return common('saved');

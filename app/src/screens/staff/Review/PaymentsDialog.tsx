@@ -41,7 +41,9 @@ export function PaymentsDialog({ application: { id, payments, period }, onClose 
   }));
   const last = items.at(-1);
 
-  const form = useStaffForm({ dirty: Object.keys(edits).length > 0, saved: { items: payments } }, async (seen) => {
+  const dirty = Object.keys(edits).length > 0;
+  const typed = Object.fromEntries(items.map(({ amount }, index) => [`items.${index}.amount`, amount]));
+  const form = useStaffForm({ dirty, saved: { items: payments }, typed }, async (seen) => {
     await api.replacePayments({ params: { id }, body: { items, seen: seen() } });
     onClose();
     return common('saved');

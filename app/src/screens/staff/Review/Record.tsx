@@ -1,5 +1,5 @@
 import { formatInstant, type ApplicationDetail } from '@scholarship/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AnswerSummary } from '@/components/application/AnswerSummary';
 import { PaymentRows } from '@/components/application/PaymentRows';
@@ -23,7 +23,7 @@ import { InterviewPanel } from './InterviewPanel';
 import { NotesCard } from './Notes';
 
 export type Editor = 'interview' | 'notes' | 'request' | 'payments';
-type Tab = 'answers' | 'documents' | 'process';
+export type Tab = 'answers' | 'documents' | 'process';
 
 interface RecordProps {
   application: ApplicationDetail;
@@ -54,7 +54,7 @@ function Process({ application, onEdit }: RecordProps): ReactElement {
         </Card>
       )}
       <NotesCard application={application} onEdit={() => onEdit('notes')} />
-      <Card>
+      <Card title={t('contact')}>
         {answers.phone ? <Fact label={t('phoneSubmitted')} value={<CallButton phone={answers.phone} />} /> : null}
         {staffOnly?.currentPhone ? (
           <Fact label={t('phoneCurrent')} value={<CallButton phone={staffOnly.currentPhone} />} />
@@ -67,12 +67,16 @@ function Process({ application, onEdit }: RecordProps): ReactElement {
   );
 }
 
-export function Record({ application, onEdit }: RecordProps): ReactElement {
+export function Record({
+  application,
+  onEdit,
+  chosen,
+  onChoose,
+}: RecordProps & { chosen?: Tab; onChoose: (tab: Tab) => void }): ReactElement {
   const t = useReviewText();
   const language = useLanguage();
   const wide = useWide();
-  const [chosen, setChosen] = useState<Tab>();
-  const { status, type, submittedAt, staffOnly } = application;
+  const { status, type, period, submittedAt, staffOnly } = application;
   const tabs: Tab[] = wide ? ['answers', 'process'] : ['answers', 'documents', 'process'];
   const tab =
     tabs.find((one) => one === chosen) ?? (status === 'interview' || status === 'approved' ? 'process' : 'answers');
@@ -84,6 +88,7 @@ export function Record({ application, onEdit }: RecordProps): ReactElement {
         <View style={styles.standing}>
           <StatusBadge status={status} />
           {type === 'continuation' && <Badge label={t('renewal')} />}
+          <Text variant="label">{period.title}</Text>
           {submittedAt && (
             <Text variant="caption">{t('submittedAt', { time: formatInstant(submittedAt, language) })}</Text>
           )}
@@ -93,7 +98,7 @@ export function Record({ application, onEdit }: RecordProps): ReactElement {
           label={t('sections')}
           options={tabs.map((value) => ({ value, label: t(value) }))}
           value={tab}
-          onChange={setChosen}
+          onChange={onChoose}
         />
         {tab === 'answers' && <AnswerSummary form={application} renewal={type === 'continuation'} />}
         {tab === 'documents' && <Documents application={application} onRequest={request} />}

@@ -24,11 +24,14 @@ export function RequestDialog({ application, onClose }: DialogProps): ReactEleme
   const [docType, setDocType] = useState(docTypes[0]);
   const [name, setName] = useState('');
   const [reason, setReason] = useState('');
-  const send = useStaffForm({ dirty: Boolean(name || reason) }, async () => {
-    await api.requestDocument({ params: { id: application.id }, body: { docType: docType || name, reason } });
-    onClose();
-    return t('requestSent');
-  });
+  const send = useStaffForm(
+    { dirty: Boolean(name || reason), typed: { docType: docType || name, reason } },
+    async () => {
+      await api.requestDocument({ params: { id: application.id }, body: { docType: docType || name, reason } });
+      onClose();
+      return t('requestSent');
+    },
+  );
   return (
     <FormDialog title={t('requestDocument')} submitLabel={t('sendRequest')} form={send} onClose={onClose}>
       <ChoiceChips

@@ -11,7 +11,7 @@ import { DecisionDialog, type Decision } from './DecisionDialog';
 import { Moves } from './Moves';
 import { NotesDialog } from './Notes';
 import { PaymentsDialog } from './PaymentsDialog';
-import { Record, type Editor } from './Record';
+import { Record, type Editor, type Tab } from './Record';
 import { RequestDialog } from './RequestDialog';
 import { useNeighbours } from './useNeighbours';
 
@@ -21,6 +21,8 @@ export default function Review({ navigation, route }: ScreenProps<'Review'>): Re
   const query = useQuery('getApplication', { params: { id } });
   const { previous, next } = useNeighbours(id);
   const [dialog, setDialog] = useState<Editor | Decision>();
+  // Kept here so that Previous and Next stay on the same section.
+  const [tab, setTab] = useState<Tab>();
   const application = query.data;
 
   const stepper = (previous || next) && (
@@ -54,11 +56,11 @@ export default function Review({ navigation, route }: ScreenProps<'Review'>): Re
       back
       scroll={false}
       title={name}
-      subtitle={`${application.reference} · ${application.period.title}`}
+      subtitle={application.reference ?? undefined}
       action={stepper}
       footer={awaitsDecision(application.status) && <Moves application={application} onChoose={setDialog} />}
     >
-      <Record key={id} application={application} onEdit={setDialog} />
+      <Record key={id} application={application} chosen={tab} onChoose={setTab} onEdit={setDialog} />
       {dialog === 'interview' && (
         <InterviewDialog applicationId={id} name={name} interview={application.interview} onClose={editing.onClose} />
       )}

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { space } from '@/constants/theme';
 import { useLanguage } from '@/i18n/language';
 import { useManageText } from '@/i18n/manage';
@@ -23,6 +24,7 @@ export function MonthPicker({ title, value, taken = [], onPick, onClose }: Month
   const t = useManageText();
   const language = useLanguage();
   const [year, setYear] = useState(Number(value.slice(0, 4)));
+  const flexBasis = useLargeText() ? '45%' : '30%';
   const months = Array.from({ length: 12 }, (_, index) => addMonths(`${year}-01`, index));
   return (
     <Dialog visible title={title} onClose={onClose}>
@@ -44,7 +46,7 @@ export function MonthPicker({ title, value, taken = [], onPick, onClose }: Month
               accessibilityLabel={name}
               variant={month === value ? 'primary' : 'secondary'}
               disabled={taken.includes(month)}
-              style={styles.month}
+              style={[styles.month, { flexBasis }]}
               onPress={() => {
                 onPick(month);
                 onClose();
@@ -60,5 +62,5 @@ export function MonthPicker({ title, value, taken = [], onPick, onClose }: Month
 const styles = StyleSheet.create({
   years: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  month: { flexGrow: 1, minWidth: '30%', paddingHorizontal: space.xs },
+  month: { flexGrow: 1, paddingHorizontal: space.xs },
 });

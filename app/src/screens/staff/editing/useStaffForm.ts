@@ -12,6 +12,8 @@ interface Options {
   dirty: boolean;
   /** The saved values that the form is laid over, as the server gave them. */
   saved?: object;
+  /** What each field holds, under the name its problem would have. A problem goes once its field is changed. */
+  typed?: object;
   onError?: (error: ApiError) => void;
 }
 
@@ -21,7 +23,7 @@ interface Options {
  * its edits over the colleague's version, and the next save goes through.
  */
 export function useStaffForm(
-  { dirty, saved = {}, onError }: Options,
+  { dirty, saved = {}, typed = {}, onError }: Options,
   save: (seen: (changes?: object) => Seen) => Promise<string | void>,
 ): StaffForm {
   const t = useManageText();
@@ -31,8 +33,10 @@ export function useStaffForm(
   const seen = (changes?: object): Seen =>
     Object.fromEntries(Object.entries(start.saved ?? saved).filter(([name]) => !changes || name in changes));
 
+  const [sent, setSent] = useState(typed);
   const { run, error, ...action } = useStaffAction(
     async () => {
+      setSent(typed);
       const done = await save(seen);
       catchUp();
       return done;
@@ -43,7 +47,11 @@ export function useStaffForm(
     },
   );
 
-  const count = error?.status === 422 ? Object.keys(action.problems).length : 0;
-  const message = count ? t('checkFields', { count }) : error?.message;
-  return { ...action, error, dirty, message, submit: () => void run() };
+  // A conflict's problems quote the colleague's version, which is needed while the two are merged.
+  const invalid = error?.status === 422 && error.problems.length > 0;
+  const retyped = (name: string): boolean => invalid && Reflect.get(typed, name) !== Reflect.get(sent, name);
+  const problems = Object.fromEntries(Object.entries(action.problems).filter(([name]) => !retyped(name)));
+  const count = Object.keys(problems).length;
+  const message = invalid ? (count ? t('checkFields', { count }) : undefined) : error?.message;
+  return { ...action, error, problems, dirty, message, submit: () => void run() };
 }

@@ -48,7 +48,9 @@ export function InterviewDialog({ applicationId, name, interview, onClose }: Int
   const change = (values: Partial<InterviewForm>): void => setEdits((old) => ({ ...old, ...values }));
   const dirty = Object.keys(edits).length > 0;
 
-  const save = useStaffForm({ dirty, saved: { sequence: interview?.sequence ?? null } }, async (seen) => {
+  const saved = { sequence: interview?.sequence ?? null };
+  const typed = { ...form, startsAt: form.day + form.time };
+  const save = useStaffForm({ dirty, saved, typed }, async (seen) => {
     const body = readInterview(form);
     const clash = await findClash(applicationId, body);
     const agreed =

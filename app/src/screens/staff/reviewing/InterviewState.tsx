@@ -14,9 +14,10 @@ export type ReplyState = keyof typeof replyTones;
 
 export const replyOf = (interview: Interview): ReplyState => interview.reply ?? 'unanswered';
 
-export function ReplyLine({ interview }: { interview: Interview }): ReactElement {
+export function ReplyLine({ interview }: { interview: Interview }): ReactElement | null {
   const t = useAgendaText();
   const reply = replyOf(interview);
+  if (interview.attendance) return null;
   return (
     <>
       <Badge label={t(reply)} tone={replyTones[reply]} />
