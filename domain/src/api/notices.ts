@@ -20,6 +20,8 @@ export type NoticeKind = NoticeContent['kind'];
 export interface Notice {
   id: string;
   kind: NoticeKind;
+  /** The new status, when that is the news. */
+  status: Status | null;
   foundationId: string;
   applicationId: string | null;
   periodId: string | null;

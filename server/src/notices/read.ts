@@ -36,6 +36,7 @@ async function selectNotices(
     notice: {
       id: row.id,
       kind: row.content.kind,
+      status: row.content.kind === 'status' ? row.content.status : null,
       foundationId: row.foundationId,
       applicationId: row.applicationId,
       periodId,

@@ -11,7 +11,7 @@ import {
 
 /** A notice's title. Mail carries nothing else, so none may hold an outcome or personal data. */
 export const noticeTitles: Record<NoticeKind, Wording> = {
-  status: { tr: 'Başvurunuzda bir gelişme var', en: 'Your application has an update' },
+  status: { tr: 'Başvurunuz güncellendi', en: 'Your application has an update' },
   note: { tr: 'Başvurunuza bir not eklendi', en: 'A note was added to your application' },
   interview_set: { tr: 'Mülakat bilgileriniz hazır', en: 'Your interview details are ready' },
   interview_moved: { tr: 'Mülakatınız değişti', en: 'Your interview changed' },
