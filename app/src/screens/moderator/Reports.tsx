@@ -2,13 +2,12 @@ import { formatInstant, type ReportAction, type ReportInContext } from '@scholar
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sentLabel } from '@/components/chat/sentLabel';
+import { CardListScreen } from '@/components/shell/CardListScreen';
 import { Badge } from '@/components/ui/Badge';
 import { Button, ButtonRow, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListScreen } from '@/components/ui/ListScreen';
 import { confirm, toast } from '@/components/ui/overlays';
-import { QueryState } from '@/components/ui/QueryState';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
@@ -78,30 +77,20 @@ export default function Reports(): ReactElement {
   const t = useChatText();
   const reports = usePagedQuery('listReports');
   return (
-    <ListScreen
+    <CardListScreen
       title={t('reports')}
       subtitle={t('reportsSubtitle')}
       width="column"
-      onRefresh={reports.refresh}
-      list={{
-        data: reports.items,
-        keyExtractor: (report) => report.id,
-        renderItem: ({ item }) => <ReportCard report={item} />,
-        onEndReached: reports.loadMore,
-        contentContainerStyle: styles.list,
-        ListEmptyComponent: (
-          <QueryState query={reports}>
-            {() => <EmptyState icon="shield-checkmark-outline" title={t('noReports')} />}
-          </QueryState>
-        ),
-      }}
+      query={reports}
+      items={reports.items}
+      card={(report) => <ReportCard report={report} />}
+      empty={<EmptyState icon="shield-checkmark-outline" title={t('noReports')} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
   action: { flexGrow: 1 },
-  list: { gap: space.md },
   message: { gap: 2, paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.field },
   reported: { backgroundColor: colors.dangerTint },
 });

@@ -5,6 +5,7 @@ import { StatusBadge } from '@/components/application/StatusBadge';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { colors, radius, space } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
 import { useAgendaText } from '@/i18n/agenda';
@@ -23,18 +24,23 @@ export function AgendaRow({
 }): ReactElement {
   const t = useAgendaText();
   const wide = useWide();
+  const large = useLargeText();
   const open = entry.status === 'interview';
   const declined = open && entry.reply === 'declined';
   return (
     <View testID="agenda-entry" style={[styles.card, wide && styles.inLine, declined && styles.declined]}>
-      <Touchable accessibilityHint={t('open')} onPress={onOpen} style={[styles.who, wide && styles.fill]}>
+      <Touchable
+        accessibilityHint={t('open')}
+        onPress={onOpen}
+        style={[styles.who, wide && styles.fill, large && styles.stacked]}
+      >
         <View style={styles.when}>
           <Text variant="rowTitle" color="tealText">
             {istanbulTime(entry.startsAt)}
           </Text>
           <Text variant="caption">{t('minutes', { n: entry.durationMinutes })}</Text>
         </View>
-        <View style={[styles.fill, styles.words]}>
+        <View style={[!large && styles.fill, styles.words]}>
           <Text variant="rowTitle">{entry.fullName}</Text>
           <Text variant="detail">{placeLine(entry)}</Text>
           {open ? <ReplyLine interview={entry} /> : <StatusBadge status={entry.status} />}
@@ -69,6 +75,7 @@ const styles = StyleSheet.create({
   inLine: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
   declined: { borderColor: colors.danger },
   who: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, borderRadius: radius.field },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   when: {
     minWidth: 68,
     alignItems: 'center',

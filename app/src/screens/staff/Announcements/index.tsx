@@ -1,9 +1,7 @@
 import type { Announcement } from '@scholarship/domain';
 import { useState, type ReactElement } from 'react';
-import { MoreButton } from '@/components/shell/MoreButton';
+import { CardListScreen } from '@/components/shell/CardListScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useManageText } from '@/i18n/manage';
 import { NewButton } from '../editing/NewButton';
@@ -17,39 +15,30 @@ export default function Announcements(): ReactElement {
   const create = (): void => setEditing({});
 
   return (
-    <Screen
+    <CardListScreen
       title={t('announcements')}
       subtitle={t('announcementsDetail')}
       action={<NewButton label={t('newAnnouncement')} onPress={create} />}
-      onRefresh={query.refresh}
+      query={query}
+      items={query.items}
+      card={(announcement) => (
+        <AnnouncementRow announcement={announcement} onEdit={() => setEditing({ announcement })} />
+      )}
+      empty={
+        <EmptyState
+          icon="megaphone-outline"
+          title={t('noAnnouncements')}
+          detail={t('noAnnouncementsDetail')}
+          action={{ label: t('firstAnnouncement'), onPress: create }}
+        />
+      }
     >
-      <QueryState query={query}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState
-              icon="megaphone-outline"
-              title={t('noAnnouncements')}
-              detail={t('noAnnouncementsDetail')}
-              action={{ label: t('firstAnnouncement'), onPress: create }}
-            />
-          ) : (
-            items.map((announcement) => (
-              <AnnouncementRow
-                key={announcement.id}
-                announcement={announcement}
-                onEdit={() => setEditing({ announcement })}
-              />
-            ))
-          )
-        }
-      </QueryState>
-      <MoreButton list={query} />
       {editing && (
         <AnnouncementEditor
           announcement={query.items.find(({ id }) => id === editing.announcement?.id) ?? editing.announcement}
           onClose={() => setEditing(undefined)}
         />
       )}
-    </Screen>
+    </CardListScreen>
   );
 }

@@ -19,6 +19,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { colors, radius, space } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
 import { useCommonText } from '@/i18n/common';
@@ -43,6 +44,7 @@ export function PeriodSummary({ period, now, onEdit, onExtend, onCopy, onOpen }:
   const common = useCommonText();
   const language = useLanguage();
   const wide = useWide();
+  const large = useLargeText();
   const state = periodState(period, now);
   const left = daysLeft(period, now);
   const received = submittedStatuses.some((status) => period.counts[status] > 0);
@@ -80,7 +82,11 @@ export function PeriodSummary({ period, now, onEdit, onExtend, onCopy, onOpen }:
       {received ? (
         <View style={styles.counts}>
           {submittedStatuses.map((status) => (
-            <Touchable key={status} onPress={() => onOpen(status)} style={[styles.count, wide && styles.countInLine]}>
+            <Touchable
+              key={status}
+              onPress={() => onOpen(status)}
+              style={[styles.count, wide && styles.countInLine, large && styles.countAlone]}
+            >
               <Text variant="rowTitle" color={period.counts[status] ? 'ink' : 'secondary'}>
                 {formatNumber(period.counts[status], language)}
               </Text>
@@ -119,6 +125,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.pressed,
   },
+  countAlone: { flexBasis: '100%' },
   countInLine: { flexBasis: '15%', paddingHorizontal: space.md },
   button: { paddingHorizontal: 10 },
   trailing: { flexDirection: 'row', marginLeft: 'auto' },

@@ -1,9 +1,7 @@
 import { istanbulDay, periodState, type Period, type PeriodState } from '@scholarship/domain';
 import { useState, type ReactElement } from 'react';
-import { MoreButton } from '@/components/shell/MoreButton';
+import { CardListScreen } from '@/components/shell/CardListScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useLanguage } from '@/i18n/language';
@@ -32,37 +30,31 @@ export default function Periods({ navigation }: ScreenProps<'Periods'>): ReactEl
   const create = (): void => setEditing({ start: blankForm(today) });
 
   return (
-    <Screen
+    <CardListScreen
       title={t('periods')}
       subtitle={t('periodsDetail')}
       action={<NewButton label={t('newPeriod')} onPress={create} />}
-      onRefresh={query.refresh}
+      query={query}
+      items={periods}
+      card={(period) => (
+        <PeriodSummary
+          period={period}
+          now={now}
+          onEdit={() => setEditing({ period })}
+          onCopy={() => setEditing({ start: copyOf(period, language) })}
+          onExtend={() => setExtending(period)}
+          onOpen={(status) => navigation.navigate('Applications', { periodId: period.id, status })}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="calendar-outline"
+          title={t('noPeriods')}
+          detail={t('noPeriodsDetail')}
+          action={{ label: t('firstPeriod'), onPress: create }}
+        />
+      }
     >
-      <QueryState query={query}>
-        {() =>
-          periods.length === 0 ? (
-            <EmptyState
-              icon="calendar-outline"
-              title={t('noPeriods')}
-              detail={t('noPeriodsDetail')}
-              action={{ label: t('firstPeriod'), onPress: create }}
-            />
-          ) : (
-            periods.map((period) => (
-              <PeriodSummary
-                key={period.id}
-                period={period}
-                now={now}
-                onEdit={() => setEditing({ period })}
-                onCopy={() => setEditing({ start: copyOf(period, language) })}
-                onExtend={() => setExtending(period)}
-                onOpen={(status) => navigation.navigate('Applications', { periodId: period.id, status })}
-              />
-            ))
-          )
-        }
-      </QueryState>
-      <MoreButton list={query} />
       {editing && (
         <PeriodEditor
           {...('start' in editing
@@ -74,6 +66,6 @@ export default function Periods({ navigation }: ScreenProps<'Periods'>): ReactEl
         />
       )}
       {extending && <DeadlineEditor period={latest(extending)} today={today} onClose={() => setExtending(undefined)} />}
-    </Screen>
+    </CardListScreen>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { space } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
 import { useReviewText } from '@/i18n/review';
@@ -19,6 +20,7 @@ export function Moves({
 }): ReactElement {
   const t = useReviewText();
   const wide = useWide();
+  const large = useLargeText();
   const start = useStaffAction(async () => {
     await api.changeStatus({ params: { id }, body: { from: status, to: 'under_review' } });
     return t('reviewStarted');
@@ -28,7 +30,7 @@ export function Moves({
 
   return (
     <View style={styles.moves}>
-      {unread && (
+      {unread && !large && (
         <Text variant="caption" style={wide ? styles.hint : styles.hintAbove}>
           {t('endsWithdrawal')}
         </Text>

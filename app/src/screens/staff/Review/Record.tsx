@@ -12,6 +12,7 @@ import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { space } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
 import { useCommonText } from '@/i18n/common';
@@ -76,6 +77,7 @@ export function Record({
   const t = useReviewText();
   const language = useLanguage();
   const wide = useWide();
+  const large = useLargeText();
   const { status, type, period, submittedAt, staffOnly } = application;
   const tabs: Tab[] = wide ? ['answers', 'process'] : ['answers', 'documents', 'process'];
   const tab =
@@ -93,6 +95,7 @@ export function Record({
             <Text variant="caption">{t('submittedAt', { time: formatInstant(submittedAt, language) })}</Text>
           )}
         </View>
+        {large && status === 'submitted' && <Text variant="caption">{t('endsWithdrawal')}</Text>}
         {staffOnly?.nationalIdRepeated && <Banner tone="warning" message={t('repeatedId')} />}
         <Segmented
           label={t('sections')}
