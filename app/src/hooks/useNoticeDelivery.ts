@@ -1,8 +1,6 @@
 import type { Notice } from '@scholarship/domain';
 import { useEffect } from 'react';
-import { container } from '@/navigation/container';
 import { openNotice } from '@/navigation/openNotice';
-import type { ScreenParams } from '@/navigation/types';
 import { api } from '@/services/api';
 import type { PushChannel } from '@/services/push/PushChannel';
 import { onAlertTapped, showAlert } from '@/services/push/alerts';
@@ -10,12 +8,8 @@ import { socket } from '@/services/socket';
 import { invalidateAll } from '@/stores/cache';
 import { useSession } from '@/stores/session';
 
-/** The form answers Submit with a receipt, which an alert would cover and repeat. */
-function hasReceipt({ kind, foundationId }: Notice): boolean {
-  const route = container.getCurrentRoute();
-  const form = route?.name === 'ApplicationForm' && (route.params as ScreenParams['ApplicationForm']);
-  return kind === 'status' && form && form.foundationId === foundationId;
-}
+/** The screen has already answered the student's own move, and an alert would cover that and repeat it. */
+const ownMoves: Notice['status'][] = ['submitted', 'withdrawn'];
 
 export function useNoticeDelivery(channel: PushChannel): void {
   const token = useSession((session) => session.token);
@@ -32,7 +26,7 @@ export function useNoticeDelivery(channel: PushChannel): void {
     const stops = [
       channel.onNotification((notice) => {
         invalidateAll();
-        if (!hasReceipt(notice)) showAlert(notice).catch(console.warn);
+        if (!ownMoves.includes(notice.status)) showAlert(notice).catch(console.warn);
       }),
       onAlertTapped(openNotice),
     ];
