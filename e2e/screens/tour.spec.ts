@@ -1,4 +1,4 @@
-// Visits every screen in each of its states, checks it, and leaves a picture in test-results/screens.
+// Visits every screen in each of its states and checks it. Under everyLook.config.ts it also saves pictures.
 import { test as base, expect, setTextSize } from '../support';
 import { screenPaths } from './appSource';
 import { usualLook, type Look } from './looks';
@@ -15,6 +15,8 @@ const test = base.extend<{ look?: Look }, { world: World }>({
   look: [undefined, { option: true }],
   world: [async ({ demo }, use) => use(await buildWorld(demo)), { scope: 'worker', timeout: 120_000 }],
 });
+
+test.describe.configure({ mode: 'parallel' });
 
 test('the tour visits every registered screen', () => {
   const visited = new Set(Object.values(tour).flatMap(Object.keys));

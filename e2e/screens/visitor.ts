@@ -24,7 +24,7 @@ export class Visitor {
     readonly page: Page,
     private screen: string,
     private look: Look,
-    private wholePages: boolean,
+    private savesPictures: boolean,
   ) {
     page.on('request', (request) => this.pending.add(request));
     page.on('response', (response) => this.pending.delete(response.request()));
@@ -118,22 +118,26 @@ export class Visitor {
     await this.capture(name);
   }
 
-  /** Checks the screen as it is at each width, and saves a picture. */
+  /** Checks the screen as it is at each width. */
   async capture(name: string): Promise<void> {
     const { language, widths, textSize } = this.look;
     await this.page.mouse.move(0, 0);
     for (const width of widths) {
       const shot = `${language}-${width}${textSize ? '-large' : ''}/${this.screen}-${name}`;
       await this.resize(width);
-      await this.page.screenshot({ path: `test-results/screens/${shot}.png` });
       for (const fault of await faultsOf(this.page)) this.faults.push(`${shot}: ${fault}`);
-      const hidden = this.wholePages ? await this.heightOutOfView() : 0;
-      if (hidden > 0) {
-        await this.resize(width, hidden);
-        await this.page.screenshot({ path: `test-results/screens/${shot}-whole.png` });
-      }
+      if (this.savesPictures) await this.savePictures(`test-results/screens/${shot}`, width);
     }
     await this.resize(widths[0]);
+  }
+
+  /** What is in view and, when there is more, the whole page. */
+  private async savePictures(path: string, width: number): Promise<void> {
+    await this.page.screenshot({ path: `${path}.png` });
+    const more = await this.heightOutOfView();
+    if (more === 0) return;
+    await this.resize(width, more);
+    await this.page.screenshot({ path: `${path}-whole.png` });
   }
 
   private heightOutOfView(): Promise<number> {

@@ -43,6 +43,7 @@ export function OverlayHost(): ReactElement | null {
         <Sheet
           // iOS can strand a modal that opens or closes while another does, as one often does right after an answer.
           inPlace={Platform.OS === 'ios'}
+          textOnly
           testID="confirm"
           title={question.title}
           onClose={() => question.answer(false)}

@@ -8,6 +8,8 @@ export interface ScreenProps extends FrameProps {
   onRefresh?: () => unknown;
   scroll?: boolean;
   centered?: boolean;
+  /** For content with no control in it, which a keyboard could otherwise not scroll. */
+  textOnly?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
 
@@ -15,6 +17,7 @@ export function Screen({
   onRefresh,
   scroll = true,
   centered,
+  textOnly,
   scrollRef,
   children,
   ...frame
@@ -26,6 +29,7 @@ export function Screen({
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          tabIndex={textOnly ? 0 : undefined}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.content, centered && styles.centered]}

@@ -21,6 +21,8 @@ interface Layering {
   above?: ReactNode;
   /** Covers its parent instead of opening a modal. */
   inPlace?: boolean;
+  /** For content with no control in it, which a keyboard could otherwise not scroll. */
+  textOnly?: boolean;
 }
 
 /** The frame that dialogs and confirmations share: it rises from a phone's lower edge and floats on larger screens. */
@@ -34,6 +36,7 @@ export function Sheet({
   testID,
   above,
   inPlace,
+  textOnly,
 }: SheetProps & Layering): ReactElement {
   const t = useCommonText();
   const insets = useSafeAreaInsets();
@@ -57,6 +60,7 @@ export function Sheet({
           {children ? (
             <ScrollView
               ref={scrollRef}
+              tabIndex={textOnly ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
               style={styles.scroller}
               contentContainerStyle={styles.body}
