@@ -36,6 +36,7 @@ export function ClosedDraft({
   return (
     <Screen
       back
+      textOnly
       title={period.title}
       subtitle={foundationName}
       action={action}

@@ -75,7 +75,7 @@ export function Intro({ foundation, period, applications, onLeave }: IntroProps)
   );
 
   return (
-    <Screen back title={t('introTitle')} subtitle={large ? undefined : name} footer={!large && buttons}>
+    <Screen back textOnly title={t('introTitle')} subtitle={large ? undefined : name} footer={!large && buttons}>
       {large && <Text variant="detail">{name}</Text>}
       <Text variant="heading">{period.title}</Text>
       <Point icon="calendar-outline" text={t('deadline', { day: formatDay(period.closesAt, language) })} />
