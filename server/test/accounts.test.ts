@@ -159,6 +159,15 @@ describe('the profile', () => {
     expect((await signIn('new@example.com')).body.user.id).toBe(student.user.id);
   });
 
+  test('deleting takes the notices and follows of that account alone', async () => {
+    const [leaver, stayer, staff] = [await t.student(), await t.student(), await t.staff()];
+    for (const { api } of [leaver, stayer]) await api.followFoundation({ params: { id: staff.foundationId } });
+    await staff.api.createAnnouncement({ body: { title: 'Duyuru', body: 'Metin' } });
+    await leaver.api.deleteMe({ body: { password } });
+    const { rows } = await t.ctx.database.query('select user_id from notices union all select user_id from follows');
+    expect(rows).toEqual([{ user_id: stayer.user.id }, { user_id: stayer.user.id }]);
+  });
+
   test('deleting needs the password, and frees the address', async () => {
     const student = await t.student();
     expect((await student.try.deleteMe({ body: { password: 'no' } })).status).toBe(422);

@@ -4,7 +4,9 @@ import { forgetChatUser } from '../chat/membership';
 import type { Context } from '../context';
 import type { Tx } from '../db/database';
 import { emailCodes, invites, users, type StoredUser } from '../db/schema/accounts';
+import { follows } from '../db/schema/foundations';
 import { mailQueue } from '../db/schema/mail';
+import { notices } from '../db/schema/notices';
 import { removeFiles } from '../documents/storage';
 import { Refusal } from '../http/refusal';
 import { activeModerators, activeStaffOf } from './invites';
@@ -44,6 +46,8 @@ export async function closeAccount(ctx: Context, user: StoredUser): Promise<void
     await tx.delete(emailCodes).where(eq(emailCodes.userId, id));
     await tx.delete(invites).where(eq(invites.invitedBy, id));
     await tx.delete(mailQueue).where(eq(mailQueue.userId, id));
+    await tx.delete(notices).where(eq(notices.userId, id));
+    await tx.delete(follows).where(eq(follows.userId, id));
     await forgetChatUser(ctx, tx, id);
     return discardDraftsOf(tx, id);
   });

@@ -1,1 +1,0 @@
-export * from '@scholarship/testing/socket';
