@@ -41,7 +41,7 @@ test('staff publish a period and an announcement; a follower hears, finds the fo
   });
   await button(desk, 'Publish').click();
   await expect(desk.getByTestId('period')).toContainText(
-    /Open.*12 days left.*Bahar Bursu.*₺12,500 a month for 9 months · 3 documents/,
+    /Bahar Bursu.*Open.*12 days left.*₺12,500 a month for 9 months · 3 documents/,
   );
   await tab(desk, 'Announcements').click();
   await button(desk, 'New announcement').click();
@@ -141,7 +141,7 @@ test('a period is extended, edited without undoing a colleague, copied and delet
   await expect(field(page, 'Lowest GPA')).toHaveValue('2.50');
   await fill(page, { Title: 'Gelecek Yıl', 'Opening day': inDays(300), Deadline: inDays(330) });
   await button(page, 'Publish').click();
-  await expect(page.getByTestId('period')).toHaveText([/Lisans Bursu/, /Upcoming.*Gelecek Yıl.*₺6,000/]);
+  await expect(page.getByTestId('period')).toHaveText([/Lisans Bursu/, /Gelecek Yıl.*Upcoming.*₺6,000/]);
 
   await button(page, 'Delete').click();
   await answer(page, 'Delete');

@@ -66,3 +66,23 @@ test('a batch leaves those already invited where they are, and going back from i
     { applicationId: ids[1], startsAt: istanbulInstant(day, '09:30').toISOString(), place: 'Şube' },
   ]);
 });
+
+test('a month picked for the schedule is saved beside a colleague’s change', async () => {
+  const { staff } = await standIn.foundation();
+  const period = await standIn.period(staff, { requiredDocTypes: [], firstPaymentMonth: '2040-12', paymentMonths: 1 });
+  const params = await standIn.approved(await standIn.student(), period, staff);
+  await launchApp({ as: staff, link: `review/${params.id}` });
+  await press('Edit schedule');
+  await press('Add a month');
+  await press('January 2041');
+  await staff.api.replacePayments({ params, body: { items: [{ month: '2040-12', amount: 4500, state: 'paid' }] } });
+  await press('Save');
+  await screen.findByRole('checkbox', { name: 'Paid', checked: true });
+  await press('Save');
+
+  await screen.findByText('Saved');
+  expect((await staff.api.listPayments({ params })).items).toMatchObject([
+    { month: '2040-12', state: 'paid' },
+    { month: '2041-01', state: 'pending', amount: 4500 },
+  ]);
+});
