@@ -41,6 +41,7 @@ async function main(): Promise<void> {
 main().catch((error: NodeJS.ErrnoException) => {
   // A failed system call's message already names the path and the cause.
   const isExpected = error instanceof StartError || error.syscall || error.code?.startsWith('ERR_PARSE_ARGS');
-  console.error(isExpected ? error.message : error);
+  // A failed query's own message quotes its values, and its cause does not.
+  console.error(isExpected ? error.message : ((error.cause as Error | undefined) ?? error).stack);
   process.exit(1);
 });

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { chmod, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { eventually } from '../eventually';
-import { audit } from './audit';
+import { audit, auditJournal } from './audit';
 import { withRig, type Engine, type Figures } from './rig';
 import { startWorkload } from './workload';
 
@@ -45,4 +46,21 @@ export const breakFolder = (engine: Engine, fault: keyof typeof faults): Promise
     const figures = await audit(rig.server.url, workload, refusal);
     const rows = 2 * (workload.journal.length + 1);
     return { ...figures, 'files left for the sweep': (await readdir(files)).length - rows };
+  });
+
+/** The embedded database loses its disk under load. The server ends with one line, and starts again with everything. */
+export const breakEmbeddedDisk = (): Promise<Figures> =>
+  withRig({ engine: 'embedded' }, async (rig) => {
+    const workload = await startWorkload(rig);
+    await workload.progress(3);
+    execFileSync('prlimit', ['--pid', String(rig.server.pid), '--fsize=0']);
+    await eventually('the last line', () => /The database stopped .* start again/.test(rig.server.output()));
+    assert.equal(await rig.server.ended, 1);
+
+    const acknowledged = structuredClone(workload.journal);
+    const { url } = await rig.serve();
+    await auditJournal(url, acknowledged);
+    await workload.finish();
+    await auditJournal(url, workload.journal);
+    return { 'applications audited': workload.journal.length };
   });

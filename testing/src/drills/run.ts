@@ -2,7 +2,7 @@
 import { backUpUnderLoad } from './backup';
 import { killServer } from './crash';
 import { restartDatabase } from './database';
-import { breakFolder } from './folder';
+import { breakEmbeddedDisk, breakFolder } from './folder';
 import { tryLimits } from './limits';
 import { stopMail } from './mail';
 import type { Figures } from './rig';
@@ -15,6 +15,7 @@ const drills: Record<string, () => Promise<Figures>> = {
   'SMTP down': () => stopMail('PostgreSQL', 50),
   'folder full': () => breakFolder('PostgreSQL', 'full'),
   'folder unwritable': () => breakFolder('embedded', 'unwritable'),
+  'disk lost, embedded': breakEmbeddedDisk,
   'backup under load': () => backUpUnderLoad(4),
   'schedule on two servers': shareSchedule,
   limits: tryLimits,
