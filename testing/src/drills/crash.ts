@@ -9,13 +9,17 @@ export const killServer = (engine: Engine, rounds: number): Promise<Figures> =>
     const workload = await startWorkload(rig);
     let { server } = rig;
     for (let round = 0; round < rounds; round++) {
-      const earlier = workload.journal.length;
+      const finished = new Set(workload.journal.filter(({ statuses }) => statuses.includes('under_review')));
       await workload.progress(3 + (round % 5));
       assert.equal(await server.stop('SIGKILL'), null);
-      // As it stood at the kill, since the students' retries would hide a write that was lost.
-      const acknowledged = structuredClone(workload.journal.slice(earlier));
-      server = await rig.serve();
-      await auditJournal(server.url, acknowledged);
+      // The students' retries would hide a write that was lost.
+      await workload.holdDuring(async () => {
+        server = await rig.serve();
+        await auditJournal(
+          server.url,
+          workload.journal.filter((entry) => !finished.has(entry)),
+        );
+      });
     }
     return { rounds, ...(await audit(server.url, workload, noAnswer)) };
   });

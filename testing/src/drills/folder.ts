@@ -57,10 +57,8 @@ export const breakEmbeddedDisk = (): Promise<Figures> =>
     await eventually('the last line', () => /The database stopped .* start again/.test(rig.server.output()));
     assert.equal(await rig.server.ended, 1);
 
-    const acknowledged = structuredClone(workload.journal);
-    const { url } = await rig.serve();
-    await auditJournal(url, acknowledged);
+    await workload.holdDuring(async () => auditJournal((await rig.serve()).url, workload.journal));
     await workload.finish();
-    await auditJournal(url, workload.journal);
+    await auditJournal(rig.server.url, workload.journal);
     return { 'applications audited': workload.journal.length };
   });

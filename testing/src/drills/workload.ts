@@ -27,6 +27,8 @@ export interface Workload {
   slowestFailureMs: number;
   /** Waits until this many more applications have gone all the way. */
   progress(applications: number): Promise<void>;
+  /** No request starts until `work` is done. */
+  holdDuring(work: () => Promise<void>): Promise<void>;
   /** Lets each student finish the application in hand. */
   finish(): Promise<void>;
 }
@@ -41,10 +43,12 @@ export async function startWorkload(rig: Rig, urls = [rig.server.url]): Promise<
   const [pdf, photo] = [await samplePdf(), await sampleJpeg()];
   let state: 'running' | 'finishing' | 'abandoned' = 'running';
   let completed = 0;
+  let hold = Promise.resolve();
 
   /** `alreadyDone` is the refusal that a retry meets when only the answer had been lost. */
   async function persist<Reply>(step: () => Promise<Reply>, alreadyDone?: string): Promise<Reply | RefusalReply> {
     for (let isRetry = false; state !== 'abandoned'; isRetry = true) {
+      await hold;
       const started = Date.now();
       try {
         return await step();
@@ -103,6 +107,7 @@ export async function startWorkload(rig: Rig, urls = [rig.server.url]): Promise<
         await Promise.race([students, eventually('another application', () => completed > before, patienceMs)]);
       }
     },
+    holdDuring: (work) => (hold = work()),
     finish: async () => {
       state = 'finishing';
       const deadline = setTimeout(() => (state = 'abandoned'), patienceMs);
