@@ -181,7 +181,7 @@ test('a bulk approval reports each row, and the schedule it creates can be edite
   await button(page, 'Change status').click();
   await page.getByRole('radio', { name: 'Approved' }).click();
   await leaver!.api.withdrawApplication({ params: { id: leaver!.id } });
-  await button(page, 'Approve 2').click();
+  await button(page, 'Approve (2)').click();
   await expect(dialog(page)).toContainText(/1 of 2 changed.*Berk Işık.*Not changed.*Ayşe Çınar.*Changed/);
   await button(page, 'Done').click();
 

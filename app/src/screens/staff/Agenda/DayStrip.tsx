@@ -24,12 +24,18 @@ export function DayStrip({ days, value, today, onChange }: DayStripProps): React
         {days.map(({ day, total, declined }) => {
           const selected = day === value;
           const summary = t('interviews', { count: total });
+          const name = [
+            day === today && t('today'),
+            formatDay(day, language, 'full'),
+            summary,
+            declined && `${t('declined')}: ${declined}`,
+          ];
           return (
             <Touchable
               key={day}
               role="tab"
               aria-selected={selected}
-              aria-label={`${formatDay(day, language, 'full')}, ${summary}${declined ? `, ${t('declined')}: ${declined}` : ''}`}
+              aria-label={name.filter(Boolean).join(', ')}
               feedback="dim"
               onPress={() => onChange(day)}
               onLayout={({ nativeEvent: { layout } }) =>
