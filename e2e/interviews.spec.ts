@@ -28,6 +28,13 @@ async function openOwnApplication(page: Page, applicant: { email: string; id: st
   await expect(page.getByTestId('application-status')).toBeVisible();
 }
 
+async function openOnBothSides(demo: Demo, officer: Page, student: Page) {
+  const { staff, applicants } = await foundationWith(demo, 'Çağrı Işık');
+  await openOwnApplication(student, applicants[0]!);
+  await signIn(officer, staff);
+  await row(officer, 'Çağrı Işık').getByRole('button').click();
+}
+
 async function download(page: Page, name: string) {
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
   return file.path();
@@ -43,11 +50,8 @@ test('Acceptance 7: starting review reaches the student’s open screen as a not
   page,
   openPage,
 }) => {
-  const { staff, applicants } = await foundationWith(demo, 'Çağrı Işık');
   const student = await openPage();
-  await openOwnApplication(student, applicants[0]!);
-  await signIn(page, staff);
-  await row(page, 'Çağrı Işık').getByRole('button').click();
+  await openOnBothSides(demo, page, student);
   await expect(student.getByTestId('timeline')).not.toContainText('Under review');
   await button(page, 'Start review').click();
 
@@ -64,11 +68,8 @@ test.describe('staff in Berlin', () => {
     page,
     openPage,
   }) => {
-    const { staff, applicants } = await foundationWith(demo, 'Çağrı Işık');
     const student = await openPage();
-    await openOwnApplication(student, applicants[0]!);
-    await signIn(page, staff);
-    await row(page, 'Çağrı Işık').getByRole('button').click();
+    await openOnBothSides(demo, page, student);
     await button(page, 'Invite to interview').click();
     await page.getByLabel('Date', { exact: true }).fill(addDays(day, -10));
     await page.getByLabel('Time', { exact: true }).fill('14.00');

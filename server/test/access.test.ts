@@ -7,7 +7,7 @@ import { useServer } from './support';
 
 const t = useServer();
 const names = Object.keys(routes) as RouteName[];
-const unknown = () => ({ id: randomUUID(), token: 'unknown' });
+const unknown = () => ({ id: randomUUID(), requestId: randomUUID(), token: 'unknown' });
 
 test('every route has an access rule and a handler, and nothing else does', () => {
   expect(Object.keys(access).sort()).toEqual([...names].sort());
@@ -36,7 +36,7 @@ describe.each(names)('%s', (name) => {
     expect(status === 401).toBe(rule !== 'public');
     for (const role of rule === 'public' ? [] : roles) {
       const caller = await t[role]();
-      const answer = await caller.try[name]({ params: { id: caller.user.foundationId ?? randomUUID() } });
+      const answer = await caller.try[name]({ params: { ...unknown(), id: caller.user.foundationId ?? randomUUID() } });
       expect({ role, refused: answer.body.code === 'forbidden' }).toEqual({ role, refused: !rule.includes(role) });
       expect(answer.status).toBeLessThan(500);
     }
