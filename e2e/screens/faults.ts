@@ -40,6 +40,8 @@ function layoutFaults(): string[] {
 export async function faultsOf(page: Page): Promise<string[]> {
   // Legacy mode spares the blank page that axe otherwise opens to gather results from frames.
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'], iframes: false });
+  // The page behind a dialog is out of reach, and has a shot of its own.
+  if (await page.getByRole('dialog').count()) axe.include('[role=dialog]');
   const grave = (await axe.analyze()).violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   return [...grave.map(({ id, nodes }) => `${id}: ${nodes[0].html}`), ...(await page.evaluate(layoutFaults))];
 }

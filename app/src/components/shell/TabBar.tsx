@@ -30,7 +30,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
             <Text
               variant="caption"
               color={active ? 'tealText' : 'secondary'}
-              bold={active}
+              bold={active && !crowded}
               numberOfLines={1}
               maxFontSizeMultiplier={crowded ? 1 : 1.2}
               style={crowded && styles.smallLabel}
