@@ -15,12 +15,18 @@ const isReady = async (url: string): Promise<boolean> => (await ask(url, undefin
 async function outage(rig: Rig, other: string, mode: 'fast' | 'immediate'): Promise<{ ms: number; inGap: boolean }> {
   const [watcher, leaver] = [await rig.student(), await rig.student()];
   const params = { id: (await rig.submitted(watcher, rig.openPeriod)).id };
+  const [document] = (await watcher.api.getApplication({ params })).documents;
+  const link = await watcher.api.getDocumentLink({ params: { id: document.id } });
   const sockets = [await openSocket(other, watcher.token), await openSocket(other, leaver.token)];
 
   await rig.postgres!.stop(mode);
   for (const socket of sockets) assert.equal(await socket.closed, reconnectCloseCode);
   await assert.rejects(openSocket(other, watcher.token), /503/);
   await assert.rejects(watcher.api.getMe(), /503.*unavailable/);
+  // Failures that carry a link and a name, for the audit of the log.
+  assert.equal((await fetch(link.url)).status, 503);
+  await assert.rejects(rig.staff.api.listForReview({ query: { q: 'Ayşe' } }), /503/);
+  await assert.rejects(rig.account(watcher.email), /503/);
   assert.equal(await isReady(other), false);
   await sleep(downMs);
 

@@ -179,8 +179,8 @@ export const tryLimits = (): Promise<Figures> =>
     const peakMb = (): number => Math.round(Number(/VmHWM:\s*(\d+)/.exec(status())![1]) / 1024);
     const figures: Figures = { 'cap, MB': capBytes / 2 ** 20, 'peak RSS at the start, MB': peakMb() };
     const check: Check = async (label, expected, attempt, atOnce = 1) => {
-      const once = async (): Promise<void> => assert.match(await attempt(), expected);
-      const ms = await timed(() => Promise.all(Array.from({ length: atOnce }, once)));
+      const attemptOne = async (): Promise<void> => assert.match(await attempt(), expected);
+      const ms = await timed(() => Promise.all(Array.from({ length: atOnce }, attemptOne)));
       const verdict = expected === accepted ? 'accepted' : 'refused';
       figures[atOnce > 1 ? `${label}, ${atOnce} at once` : label] = `${verdict} in ${ms} ms; peak RSS ${peakMb()} MB`;
     };
