@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 
 export interface Question {
@@ -19,7 +19,8 @@ interface Overlays {
 export const useOverlays = create<Overlays>(() => ({ question: null, toast: null, hosts: [] }));
 
 export function confirm(question: Question): Promise<boolean> {
-  Keyboard.dismiss();
+  // In a browser this would blur the field, which gets the focus back after the answer.
+  if (Platform.OS !== 'web') Keyboard.dismiss();
   useOverlays.getState().question?.answer(false);
   return new Promise((resolve) => {
     const answer = (agreed: boolean): void => {
