@@ -76,6 +76,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.card,
+    // Sets it apart from an ink button underneath.
+    borderWidth: 2,
+    borderColor: colors.page,
     backgroundColor: colors.ink,
   },
   failed: { backgroundColor: colors.danger },
