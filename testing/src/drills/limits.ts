@@ -18,6 +18,8 @@ import { startWorkload } from './workload';
 
 /** RLIMIT_DATA: all of the process's writable private memory, touched or not. Past it, allocations fail. */
 const capBytes = 2 ** 30;
+// The allocator setting is the one that the page on deploying advises.
+const launcher = (): string[] => ['prlimit', `--data=${capBytes}`, 'env', 'MALLOC_MMAP_THRESHOLD_=131072'];
 const gigabyte = 2 ** 30;
 
 /** An attempt ends in `accepted`, or in the refusal's status and message. */
@@ -174,7 +176,7 @@ async function chatLimits(rig: Rig, check: Check): Promise<void> {
 
 /** Each limit, just under and far over, on a server whose memory is capped. Afterwards it serves as before. */
 export const tryLimits = (): Promise<Figures> =>
-  withRig({ engine: 'PostgreSQL', launcher: () => ['prlimit', `--data=${capBytes}`] }, async (rig) => {
+  withRig({ engine: 'PostgreSQL', launcher }, async (rig) => {
     const status = (): string => readFileSync(`/proc/${rig.server.pid}/status`, 'utf8');
     const peakMb = (): number => Math.round(Number(/VmHWM:\s*(\d+)/.exec(status())![1]) / 1024);
     const figures: Figures = { 'cap, MB': capBytes / 2 ** 20, 'peak RSS at the start, MB': peakMb() };
