@@ -87,7 +87,7 @@ test.describe('staff in Berlin', () => {
 
     await button(page, 'Cancel interview').click();
     await page.getByTestId('confirm').getByRole('button', { name: 'Cancel interview' }).click();
-    await expect(student.getByText(/^It was set for .*A new date will follow/)).toBeVisible();
+    await expect(student.getByText(/^It was set for .*A new date will follow/s)).toBeVisible();
     await button(page, 'Set a new date').click();
     await button(page, 'Use the last place: Vakıf Merkezi').click();
     await expect(page.getByLabel('Place', { exact: true })).toHaveValue('Vakıf Merkezi');
