@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   },
   square: { borderRadius: radius.control },
   compact: { minHeight: sizes.touch, alignSelf: 'flex-start', paddingHorizontal: 14 },
-  tight: { paddingHorizontal: space.md },
+  tight: { paddingHorizontal: 6 },
   disabled: { opacity: 0.4 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   hidden: { opacity: 0 },
