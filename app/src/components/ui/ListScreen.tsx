@@ -15,6 +15,8 @@ export function ListScreen<Item>({ list, onRefresh, children, ...frame }: ListSc
   return (
     <ScreenFrame {...frame}>
       <FlatList
+        // When every control is in the footer, a keyboard has no other way to scroll the list.
+        tabIndex={frame.footer ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         {...list}
