@@ -66,7 +66,14 @@ export function Button({
     >
       <View style={[styles.content, busy && styles.hidden]}>
         {icon && !large && <Icon name={icon} size={18} color={ink} />}
-        <Text variant={compact ? 'label' : 'rowTitle'} bold center color={ink} style={styles.label}>
+        <Text
+          variant={compact ? 'label' : 'rowTitle'}
+          bold
+          center
+          color={ink}
+          maxFontSizeMultiplier={1.8}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
