@@ -1,13 +1,4 @@
-import {
-  createCipheriv,
-  createDecipheriv,
-  createHmac,
-  createSecretKey,
-  hkdfSync,
-  randomBytes,
-  randomUUID,
-  type KeyObject,
-} from 'node:crypto';
+import { createHmac, createSecretKey, hkdfSync, randomBytes, randomUUID, type KeyObject } from 'node:crypto';
 import { existsSync, linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { eq } from 'drizzle-orm';
@@ -70,31 +61,6 @@ export async function checkFingerprint(db: Db, keys: Keys): Promise<void> {
     );
   }
 }
-
-const nonceBytes = 12;
-const tagBytes = 16;
-
-/** AES-256-GCM: nonce, ciphertext, tag. */
-export function seal(key: KeyObject, plain: Uint8Array): Buffer {
-  const nonce = randomBytes(nonceBytes);
-  const cipher = createCipheriv('aes-256-gcm', key, nonce);
-  return Buffer.concat([nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()]);
-}
-
-/** Throws when the bytes were changed or sealed with another key. */
-export function unseal(key: KeyObject, sealed: Buffer): Buffer {
-  const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, nonceBytes), { authTagLength: tagBytes });
-  decipher.setAuthTag(sealed.subarray(-tagBytes));
-  const plain = decipher.update(sealed.subarray(nonceBytes, -tagBytes));
-  decipher.final();
-  return plain;
-}
-
-export const sealJson = (key: KeyObject, value: unknown): string =>
-  seal(key, Buffer.from(JSON.stringify(value))).toString('base64url');
-
-export const unsealJson = <Value>(key: KeyObject, sealed: string): Value =>
-  JSON.parse(unseal(key, Buffer.from(sealed, 'base64url')).toString()) as Value;
 
 /** A keyed hash, for values that are compared but never read back. A copy of the database alone cannot guess them. */
 export const digest = (keys: Keys, ...parts: string[]): string =>

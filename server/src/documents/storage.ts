@@ -1,29 +1,15 @@
-import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { hourMs } from '@scholarship/domain';
 import type { Context } from '../context';
 import { documents } from '../db/schema/documents';
+import { sealChunks, unseal, type Chunks } from '../sealing';
 import { refusals } from './refusals';
-
-// A stored file is: nonce, AES-256-GCM ciphertext, tag. Its id is authenticated too, so files cannot be swapped.
-const algorithm = 'aes-256-gcm';
-const nonceBytes = 12;
-const tagBytes = 16;
-
-type Chunks = AsyncIterable<Buffer> | Iterable<Buffer>;
 
 export const filesDir = (dataDir: string): string => join(dataDir, 'files');
 const folderOf = (ctx: Context): string => filesDir(ctx.config.dataDir);
 const pathOf = (ctx: Context, storageId: string): string => join(folderOf(ctx), storageId);
-
-async function* encrypted(ctx: Context, storageId: string, chunks: Chunks): AsyncGenerator<Buffer> {
-  const nonce = randomBytes(nonceBytes);
-  const cipher = createCipheriv(algorithm, ctx.keys.files, nonce).setAAD(Buffer.from(storageId));
-  yield nonce;
-  for await (const chunk of chunks) yield cipher.update(chunk);
-  yield Buffer.concat([cipher.final(), cipher.getAuthTag()]);
-}
 
 async function flushToDisk(path: string): Promise<void> {
   const handle = await open(path);
@@ -35,7 +21,9 @@ export async function storeChunks(ctx: Context, chunks: Chunks): Promise<string>
   const storageId = randomUUID();
   try {
     await mkdir(folderOf(ctx), { recursive: true, mode: 0o700 });
-    await writeFile(pathOf(ctx, storageId), encrypted(ctx, storageId, chunks), { mode: 0o600, flush: true });
+    // Labelled with its id, so that files cannot be swapped.
+    const sealed = sealChunks(ctx.keys.files, chunks, storageId);
+    await writeFile(pathOf(ctx, storageId), sealed, { mode: 0o600, flush: true });
     // Windows cannot sync a folder, and journals the name by itself.
     if (process.platform !== 'win32') await flushToDisk(folderOf(ctx));
     return storageId;
@@ -51,12 +39,7 @@ export const storeBytes = (ctx: Context, bytes: Buffer): Promise<string> => stor
 
 export async function readStored(ctx: Context, storageId: string): Promise<Buffer> {
   try {
-    const stored = await readFile(pathOf(ctx, storageId));
-    const decipher = createDecipheriv(algorithm, ctx.keys.files, stored.subarray(0, nonceBytes));
-    decipher.setAAD(Buffer.from(storageId)).setAuthTag(stored.subarray(-tagBytes));
-    const bytes = decipher.update(stored.subarray(nonceBytes, -tagBytes));
-    decipher.final();
-    return bytes;
+    return unseal(ctx.keys.files, await readFile(pathOf(ctx, storageId)), storageId);
   } catch (error) {
     ctx.log.error({ err: error }, `${pathOf(ctx, storageId)} is missing or damaged: restore it from a backup`);
     throw refusals.unreadable();

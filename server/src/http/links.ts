@@ -1,7 +1,7 @@
 import { limits, type SignedLink } from '@scholarship/domain';
 import type { Request } from 'express';
 import type { Context } from '../context';
-import { sealJson, unsealJson } from '../keys';
+import { sealJson, unsealJson } from '../sealing';
 import { forbidden, Refusal } from './refusal';
 
 type LinkKind = 'files' | 'exports' | 'calendars';

@@ -2,7 +2,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { insertMany } from '../db/insertMany';
 import { mailQueue } from '../db/schema/mail';
-import { sealJson } from '../keys';
+import { sealJson } from '../sealing';
 
 export interface Letter {
   to: string;

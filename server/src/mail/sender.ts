@@ -2,7 +2,7 @@ import { eq, inArray, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { describeError } from '../db/errors';
 import { mailQueue } from '../db/schema/mail';
-import { unsealJson } from '../keys';
+import { unsealJson } from '../sealing';
 import type { Letter } from './queue';
 import { createTransport } from './transport';
 
