@@ -14,6 +14,7 @@ import { and, count, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { applications, statusCounts } from '../db/schema/applications';
 import { periods } from '../db/schema/foundations';
+import { jsonPage, type Json } from '../http/json';
 import { badCursor, pageOf } from '../http/paging';
 import { sumCounts } from './counts';
 import { selectionTooLarge } from './refusals';
@@ -21,8 +22,8 @@ import { reviewShape, reviewSql } from './reviewFilter';
 
 const iso = (column: Column): SQL => sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-// One JSON value a row: mapping ten columns of fifty rows in Node cost more than the rest of the request.
-const row = sql<ApplicationRow>`(select row_to_json(shown) from (select
+// An `ApplicationRow` as JSON text, which goes out unread: parsing and writing a page's rows takes Node longest.
+const row = sql<string>`(select row_to_json(shown)::text from (select
   ${applications.id},
   ${applications.foundationId} as "foundationId",
   ${applications.periodId} as "periodId",
@@ -34,9 +35,9 @@ const row = sql<ApplicationRow>`(select row_to_json(shown) from (select
   ${applications.summary} as answers,
   ${applications.incomeKurus} / 100::float8 as "householdIncome") shown)`;
 
-type PageStatement = { execute: (values: Record<string, unknown>) => Promise<{ row: ApplicationRow }[]> };
+type PageStatement = { execute: (values: Record<string, unknown>) => Promise<{ row: string }[]> };
 type ListQuery = RouteQuery<'listForReview'>;
-type ListForReview = (foundationId: string, query: ListQuery) => Promise<ReviewPage>;
+type ListForReview = (foundationId: string, query: ListQuery) => Promise<Json<ReviewPage>>;
 
 const manyMatches = 500;
 
@@ -56,7 +57,7 @@ export function prepareReviewList(ctx: Context): ListForReview {
     .prepare('review_counts');
   const pages = new Map<string, PageStatement>();
 
-  async function rowsOf(foundationId: string, query: ListQuery, fewMatch: boolean): Promise<ApplicationRow[]> {
+  async function rowsOf(foundationId: string, query: ListQuery, fewMatch: boolean): Promise<string[]> {
     const { shape, values } = reviewShape(foundationId, query);
     const name = `review_${shape}${query.cursor ? '_after' : ''}${fewMatch ? '_few' : ''}`;
     let statement = pages.get(name);
@@ -89,7 +90,8 @@ export function prepareReviewList(ctx: Context): ListForReview {
       countsOf.execute({ foundationId }),
     ]);
     const counts = sumCounts(countRows.filter(({ periodId }) => !query.periodId || periodId === query.periodId));
-    return { ...pageOf(rows, query.limit, (last) => last.id), total: matching ?? totalOf(counts, query), counts };
+    const { items, nextCursor } = pageOf(rows, query.limit, (last) => (JSON.parse(last) as ApplicationRow).id);
+    return jsonPage<ReviewPage>(items, { nextCursor, total: matching ?? totalOf(counts, query), counts });
   };
 }
 

@@ -26,7 +26,7 @@ export function applicationHandlers(ctx: Context) {
   return {
     listApplications: async ({ actor, query, req, res }) => {
       if (actor.role === 'student') return listOwn(actor.id, query, originOf(ctx, req));
-      res.json(await listForReview(foundationOf(actor), query));
+      res.type('json').send(await listForReview(foundationOf(actor), query));
     },
     getApplication: ({ actor, params, language, req }) =>
       readApplication(ctx.db, actor, params.id, language, originOf(ctx, req)),

@@ -7,6 +7,7 @@ import { access, assertAllowed } from './access';
 import { isFarTooLarge, languageOf } from './client';
 import { tooLarge } from './failure';
 import type { Call, Handlers } from './handler';
+import { toJson } from './json';
 import { invalid, malformed, notFound } from './refusal';
 
 type AnyHandler = (call: Record<keyof Call<RouteName>, unknown>) => Promise<unknown>;
@@ -52,7 +53,7 @@ function serve(ctx: Context, name: RouteName, { schemas }: Route, handler: AnyHa
     const reply = await handler({ actor, params, query, body, language: languageOf(req), req, res });
     if (res.headersSent) return;
     res.setHeader('Content-Type', 'application/json; charset=utf-8');
-    const json = Buffer.from(JSON.stringify(reply ?? {}));
+    const json = toJson(reply ?? {});
     res.setHeader('Content-Length', json.length);
     res.end(json);
   };

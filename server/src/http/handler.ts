@@ -1,5 +1,6 @@
 import type { Language, Role, RouteBody, RouteName, RouteParams, RouteQuery, RouteReply } from '@scholarship/domain';
 import type { Request, Response } from 'express';
+import type { Json } from './json';
 
 export interface Actor {
   id: string;
@@ -20,5 +21,7 @@ export interface Call<Name extends RouteName> {
 }
 
 /** A handler that answers through `res` returns nothing, and must have sent its headers by then. */
-export type Handler<Name extends RouteName> = (call: Call<Name>) => Promise<RouteReply<Name> | void>;
+export type Handler<Name extends RouteName> = (
+  call: Call<Name>,
+) => Promise<RouteReply<Name> | Json<RouteReply<Name>> | void>;
 export type Handlers = { [Name in RouteName]?: Handler<Name> };
