@@ -3,6 +3,7 @@ import { clashes } from '@scholarship/domain';
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 import { firstClash } from '../src/interviews/batch';
+import { sendDueNotices } from '../src/notices/scheduled';
 import { useServer, type Person } from './support';
 import { openPeriod, readyDraft, submitted } from './support/applications';
 
@@ -328,4 +329,36 @@ test('the agenda groups by Istanbul day, with replies and the last place', async
     { fullName: 'Aday Numarab', phone: '+905000000000', reply: 'declined', replyReason: 'Sınavım var' },
     { applicationId: late!.id, reply: null },
   ]);
+});
+
+describe('the reminder', () => {
+  const remindersAt = async (instant: string, { news }) => {
+    t.clock.set(instant);
+    await Promise.all([sendDueNotices(t.ctx), sendDueNotices(t.ctx)]);
+    return (await news()).filter(({ kind }) => kind === 'interview_reminder').map(({ body }) => body);
+  };
+
+  test('goes once, a day ahead, with the time, place and room', async () => {
+    const applicant = await oneApplicant();
+    await applicant.invite({ room: 'Salon 2' });
+    expect(await remindersAt(at('13:59', '2030-10-13'), applicant)).toEqual([]);
+    const reminder = [expect.stringMatching(/14[:.]00.*Vakıf Merkezi, Salon 2$/)];
+    expect(await remindersAt(at('14:00', '2030-10-13'), applicant)).toEqual(reminder);
+    expect(await remindersAt(at('09:00'), applicant)).toEqual(reminder);
+  });
+
+  test('spares those who declined, whose interview was cancelled, or who were only just invited', async () => {
+    const { staff, applicants } = await foundationWith(3);
+    const [declined, cancelled, fresh] = applicants;
+    await declined.invite();
+    await declined.student.api.replyToInterview({
+      params: declined.params,
+      body: { reply: 'declined', reason: 'Sınavım var' },
+    });
+    await cancelled.invite({ startsAt: at('15:00') });
+    await staff.api.cancelInterview({ params: cancelled.params });
+    t.clock.set(at('08:00'));
+    await fresh.invite({ startsAt: at('16:00') });
+    for (const applicant of applicants) expect(await remindersAt(at('09:00'), applicant)).toEqual([]);
+  });
 });

@@ -1,4 +1,4 @@
-import { addDays, dayMs, istanbulDay, istanbulInstant, type NoticeContent } from '@scholarship/domain';
+import { addDays, dayMs, istanbulDay, istanbulInstant, placeAndRoom, type NoticeContent } from '@scholarship/domain';
 import { and, between, eq, gt, gte, lt, lte, notExists, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Tx } from '../db/database';
@@ -88,7 +88,7 @@ async function remindOfInterviews(ctx: Context, tx: Tx): Promise<void> {
   const now = ctx.now();
   const onceKey = sql<string>`'interview:' || ${interviews.applicationId} || ':' || extract(epoch from ${interviews.startsAt})::bigint`;
   const due = await tx
-    .select({ ...addressee, startsAt: interviews.startsAt, place: interviews.place, onceKey })
+    .select({ ...addressee, startsAt: interviews.startsAt, place: interviews.place, room: interviews.room, onceKey })
     .from(interviews)
     .innerJoin(applications, and(eq(applications.id, interviews.applicationId), eq(applications.status, 'interview')))
     .where(
@@ -106,7 +106,7 @@ async function remindOfInterviews(ctx: Context, tx: Tx): Promise<void> {
     due.map((row) =>
       noticeAbout(
         row,
-        { kind: 'interview_reminder', startsAt: row.startsAt.toISOString(), place: row.place },
+        { kind: 'interview_reminder', startsAt: row.startsAt.toISOString(), place: placeAndRoom(row) },
         row.onceKey,
       ),
     ),
