@@ -1,8 +1,9 @@
 import { ask, createClient } from '@scholarship/server/demo/client';
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
+import { timed } from '../measure';
 import { audit, auditJournal, auditWhole } from './audit';
-import { timed, withRig, type Figures } from './rig';
+import { withRig, type Figures } from './rig';
 import { startWorkload } from './workload';
 
 /** Backs up from PostgreSQL while students write, and restores each backup into PostgreSQL or the embedded database. */

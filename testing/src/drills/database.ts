@@ -3,9 +3,10 @@ import { reconnectCloseCode } from '@scholarship/server/http/connection';
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { eventually } from '../eventually';
+import { timed } from '../measure';
 import { openSocket } from '../socket';
 import { audit } from './audit';
-import { timed, withRig, type Figures, type Rig } from './rig';
+import { withRig, type Figures, type Rig } from './rig';
 import { startWorkload } from './workload';
 
 const downMs = 1500;

@@ -2,18 +2,18 @@ import { limits, type RefusalReply, type RouteName } from '@scholarship/domain';
 import { ask, type Input } from '@scholarship/server/demo/client';
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { request, type IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { eventually } from '../eventually';
+import { memoryMb, timed } from '../measure';
 import type { Account } from '../scenes';
 import { openSocket, type TestSocket } from '../socket';
 import { audit } from './audit';
 import { blank, pdfOfSize, pdfUnpackingTo, photo, pngClaiming } from './heavyFiles';
-import { timed, withRig, type Figures, type Rig } from './rig';
+import { withRig, type Figures, type Rig } from './rig';
 import { startWorkload } from './workload';
 
 /** RLIMIT_DATA: all of the process's writable private memory, touched or not. Past it, allocations fail. */
@@ -177,8 +177,7 @@ async function chatLimits(rig: Rig, check: Check): Promise<void> {
 /** Each limit, just under and far over, on a server whose memory is capped. Afterwards it serves as before. */
 export const tryLimits = (): Promise<Figures> =>
   withRig({ engine: 'PostgreSQL', launcher }, async (rig) => {
-    const status = (): string => readFileSync(`/proc/${rig.server.pid}/status`, 'utf8');
-    const peakMb = (): number => Math.round(Number(/VmHWM:\s*(\d+)/.exec(status())![1]) / 1024);
+    const peakMb = (): number => memoryMb(rig.server.pid).peak;
     const figures: Figures = { 'cap, MB': capBytes / 2 ** 20, 'peak RSS at the start, MB': peakMb() };
     const check: Check = async (label, expected, attempt, atOnce = 1) => {
       const attemptOne = async (): Promise<void> => assert.match(await attempt(), expected);

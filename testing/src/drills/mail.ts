@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { eventually } from '../eventually';
+import { timed } from '../measure';
 import { audit } from './audit';
-import { timed, withRig, type Engine, type Figures } from './rig';
+import { withRig, type Engine, type Figures } from './rig';
 import { startWorkload } from './workload';
 
 /** The mail server is away while this many applications are made. No request fails, and every notice is mailed. */

@@ -115,10 +115,3 @@ export async function withRig<Result>(options: RigOptions, drill: (rig: Rig) => 
     process.off('SIGINT', interrupt).off('SIGTERM', interrupt);
   }
 }
-
-/** Whole milliseconds that `work` takes. */
-export async function timed(work: () => Promise<unknown>): Promise<number> {
-  const started = performance.now();
-  await work();
-  return Math.round(performance.now() - started);
-}

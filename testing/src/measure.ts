@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 
+/** Whole milliseconds that `act` takes. */
 export async function timed(act: () => Promise<unknown>): Promise<number> {
   const started = performance.now();
   await act();
-  return performance.now() - started;
+  return Math.round(performance.now() - started);
 }
 
 /** `share` is 0.5 for the median and 1 for the largest. */
