@@ -31,7 +31,6 @@ export function CardListScreen<Item extends { id: string }>({
         data: items,
         renderItem: ({ item }) => card(item),
         initialNumToRender: 4,
-        windowSize: 5,
         contentContainerStyle: styles.cards,
         ListEmptyComponent: <QueryState query={query}>{() => empty}</QueryState>,
         ListFooterComponent: <MoreButton list={query} />,

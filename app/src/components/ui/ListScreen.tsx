@@ -4,6 +4,9 @@ import { space } from '@/constants/theme';
 import { ScreenFrame, useColumn, type FrameProps } from './ScreenFrame';
 import { usePullToRefresh } from './usePullToRefresh';
 
+/** How many screenfuls of a list are drawn. The default of 21 keeps a cheap phone busy for seconds. */
+export const listWindow = 5;
+
 interface ListScreenProps<Item> extends FrameProps {
   list: FlatListProps<Item>;
   onRefresh?: () => unknown;
@@ -17,6 +20,7 @@ export function ListScreen<Item>({ list, onRefresh, children, ...frame }: ListSc
       <FlatList
         // When every control is in the footer, a keyboard has no other way to scroll the list.
         tabIndex={frame.footer ? 0 : undefined}
+        windowSize={listWindow}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         {...list}

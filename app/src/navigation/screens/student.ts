@@ -33,7 +33,7 @@ export const studentScreens: ScreenEntry[] = [
     roles: ['student'],
     load: () => import('@/screens/student/ApplicationDetail'),
   },
-  { name: 'Notices', path: 'notices', roles: ['student'], load: () => import('@/screens/account/Notices') },
+  { name: 'Notices', path: 'notices', roles: ['student'], load: () => import('@/screens/student/Notices') },
   { name: 'Chat', path: 'chat', roles: ['student'], load: () => import('@/screens/student/Chat') },
   {
     name: 'Room',

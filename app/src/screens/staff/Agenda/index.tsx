@@ -92,7 +92,6 @@ export default function Agenda({ navigation, route }: ScreenProps<'Agenda'>): Re
       list={{
         data: entries,
         initialNumToRender: 6,
-        windowSize: 5,
         keyExtractor: (entry) => entry.applicationId,
         renderItem: ({ item }) => (
           <AgendaRow entry={item} onOpen={() => open(item.applicationId)} onMove={() => setMoving(item)} />

@@ -7,7 +7,7 @@ import {
   type ApplicationRow,
   type SelectedApplication,
 } from '@scholarship/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StatusBadge } from '@/components/application/StatusBadge';
 import { Checkbox } from '@/components/ui/Checkbox';
@@ -40,8 +40,13 @@ export function TableHead(): ReactElement {
   );
 }
 
+interface RowProps {
+  row: ApplicationRow;
+  onOpen: (id: string) => void;
+}
+
 /** A table row on a wide screen, and a card on a narrow one. */
-export function ApplicantRow({ row, onOpen }: { row: ApplicationRow; onOpen: (id: string) => void }): ReactElement {
+export const ApplicantRow = memo(function ApplicantRow({ row, onOpen }: RowProps): ReactElement {
   const t = useReviewText();
   const language = useLanguage();
   const wide = useTable();
@@ -114,7 +119,7 @@ export function ApplicantRow({ row, onOpen }: { row: ApplicationRow; onOpen: (id
       </Touchable>
     </View>
   );
-}
+});
 
 const columns = StyleSheet.create({
   applicant: { flex: 3 },

@@ -6,7 +6,7 @@ import {
   type SelectedApplication,
   type StatusCounts,
 } from '@scholarship/domain';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MoreButton } from '@/components/shell/MoreButton';
 import { Banner } from '@/components/ui/Banner';
@@ -55,7 +55,10 @@ export default function Applications({ navigation, route }: ScreenProps<'Applica
 
   const periodId = route.params?.periodId;
   const status = submittedStatuses.find((known) => known === route.params?.status);
-  const filter: ListFilter = { periodId, status, q: q || undefined, sort };
+  const filter = useMemo(
+    (): ListFilter => ({ periodId, status, q: q || undefined, sort }),
+    [periodId, status, q, sort],
+  );
   const list = usePagedQuery('listForReview', { query: filter });
   const { data, items } = list;
   // The tiles keep their numbers while the next filter loads.
@@ -73,13 +76,15 @@ export default function Applications({ navigation, route }: ScreenProps<'Applica
     await openFile({ url, fileName: `${t('title')}.xlsx`, mimeType: workbookType });
   }, toastFailure);
 
-  const open = (id: string): void => {
-    setQueue({
-      ids: items.map((row) => row.id),
-      more: data?.nextCursor ? { filter, cursor: data.nextCursor } : undefined,
-    });
-    navigation.navigate('Review', { id });
-  };
+  const cursor = data?.nextCursor;
+  // Stable, so that a key in the search field draws no row again.
+  const open = useCallback(
+    (id: string): void => {
+      setQueue({ ids: items.map((row) => row.id), more: cursor ? { filter, cursor } : undefined });
+      navigation.navigate('Review', { id });
+    },
+    [items, filter, cursor, navigation],
+  );
 
   /** The selection with the statuses that the list shows now. */
   function currentSelection(): SelectedApplication[] {

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { listWindow } from '@/components/ui/ListScreen';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { sizes, space } from '@/constants/theme';
@@ -52,6 +53,7 @@ export default function Room({ route, navigation }: ScreenProps<'Room'>): ReactE
             ref={list}
             testID="messages"
             inverted
+            windowSize={listWindow}
             data={history.items}
             keyExtractor={(message) => message.id}
             renderItem={({ item }) => <Bubble message={item} mine={item.authorId === userId} onOptions={setChosen} />}

@@ -1,8 +1,8 @@
 import { formatInstant, type Notice } from '@scholarship/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MoreButton } from '@/components/shell/MoreButton';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,7 +14,6 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { useCommonText } from '@/i18n/common';
 import { useLanguage } from '@/i18n/language';
 import { useShellText } from '@/i18n/shell';
 import { openNotice } from '@/navigation/openNotice';
@@ -36,7 +35,7 @@ const icons = {
   announcement: 'megaphone-outline',
 } satisfies Record<string, IconName>;
 
-function NoticeRow({ notice }: { notice: Notice }): ReactElement {
+const NoticeRow = memo(function NoticeRow({ notice }: { notice: Notice }): ReactElement {
   const t = useShellText();
   const language = useLanguage();
   return (
@@ -47,11 +46,10 @@ function NoticeRow({ notice }: { notice: Notice }): ReactElement {
       </View>
     </Row>
   );
-}
+});
 
 export default function Notices({ navigation }: ScreenProps<'Notices'>): ReactElement {
   const t = useShellText();
-  const common = useCommonText();
   const notices = usePagedQuery('listNotices');
   const markAll = useAction(() => markRead(), { onError: ({ message }) => toast(message, 'danger') });
   const browse = { label: t('browse'), onPress: () => navigation.popTo('Tabs', { screen: 'Foundations' }) };
@@ -87,9 +85,7 @@ export default function Notices({ navigation }: ScreenProps<'Notices'>): ReactEl
             )}
           </QueryState>
         ),
-        ListFooterComponent: notices.hasMore ? (
-          <Button variant="text" label={common('loadMore')} busy={notices.loadingMore} onPress={notices.loadMore} />
-        ) : null,
+        ListFooterComponent: <MoreButton list={notices} />,
       }}
     />
   );
