@@ -50,7 +50,6 @@ const blockedPermissions = [
 const config: ExpoConfig = {
   name: 'Scholarship Tracker',
   slug: 'scholarship-tracker',
-  version: '0.1.0',
   scheme: 'scholarship',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'light',

@@ -4,7 +4,6 @@ import { testPassword } from '@scholarship/testing/scenes';
 import { cp } from 'node:fs/promises';
 
 export { expect };
-export { sampleForm } from '@scholarship/server/demo/applicants';
 export { sampleJpeg, samplePdf } from '@scholarship/server/demo/files';
 export { testPassword };
 

@@ -36,7 +36,7 @@ export const fieldLabels: Record<FieldKey, Wording> = {
   declarationAccepted: { tr: 'Beyan', en: 'Declaration' },
 };
 
-export const noAidLabel: Wording = { tr: 'Yok', en: 'None' };
+const noAidLabel: Wording = { tr: 'Yok', en: 'None' };
 
 export const optionLabel = (key: FieldKey, value: string, language: Language): string =>
   fieldOptions[key]?.find((option) => option.value === value)?.label[language] ?? value;

@@ -2,7 +2,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { addDays, istanbulDay, neededDocTypes } from '@scholarship/domain';
 import type { Person, TestServer } from '.';
 
-export const completeForm = (answers = {}) => ({
+const completeForm = (answers = {}) => ({
   answers: {
     fullName: 'Deneme Öğrenci',
     nationalId: '10000000146',
