@@ -11,12 +11,12 @@ import { pathOf } from './pathOf';
 
 export { ApiError, apiUrl, pathOf };
 
-/** Giving up on these loses nothing, since sending them again is safe, and a hung save would hold Submit back. */
+/** As safe to send again as a read. They are given up early too, since a hung save would hold Submit back. */
 const repeatableWrites: RouteName[] = ['createApplication', 'saveDraft', 'submitApplication'];
 const shortWaitMs = 20_000;
 const longWaitMs = 60_000;
-/** One lost read would otherwise take the app offline, and coming back reloads every screen. */
-const readTries = 3;
+/** One lost request would otherwise take the app offline, and coming back reloads every screen. */
+const mostTries = 3;
 const proxyFailures = [502, 503, 504];
 
 export function requestHeaders(token = useSession.getState().token): Record<string, string> {
@@ -101,7 +101,7 @@ export async function request<Name extends RouteName>(
     apiUrl + pathOf(name, input),
     { method, headers, body: JSON.stringify(body) },
     repeatable ? shortWaitMs : longWaitMs,
-    method === 'GET' && isOnline() ? readTries : 1,
+    repeatable && isOnline() ? mostTries : 1,
   );
   if (!answer) throw noConnection(sentAt);
   // Whatever waited for this reply would put it on the next user's screens.
