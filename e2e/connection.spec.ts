@@ -82,3 +82,12 @@ test('screens that an outage kept from downloading arrive with the connection', 
   const [response] = await Promise.all([page.waitForResponse(screen), context.setOffline(false)]);
   expect(response.ok()).toBe(true);
 });
+
+test('a screen that is slow to download can be left meanwhile', async ({ page }) => {
+  await page.route('**/ResetPassword-*.js', () => {});
+  await page.goto('/app/', { waitUntil: 'domcontentloaded' });
+  await button(page, /^Forgot/).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+});
