@@ -14,6 +14,7 @@ import { useAction } from '@/hooks/useAction';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useChatText } from '@/i18n/chat';
 import { useLanguage } from '@/i18n/language';
+import type { ScreenProps } from '@/navigation/types';
 import { api } from '@/services/api';
 import { invalidate } from '@/stores/cache';
 
@@ -73,7 +74,7 @@ function ReportCard({ report }: { report: ReportInContext }): ReactElement {
   );
 }
 
-export default function Reports(): ReactElement {
+export default function Reports({ navigation }: ScreenProps<'Reports'>): ReactElement {
   const t = useChatText();
   const reports = usePagedQuery('listReports');
   return (
@@ -84,7 +85,14 @@ export default function Reports(): ReactElement {
       query={reports}
       items={reports.items}
       card={(report) => <ReportCard report={report} />}
-      empty={<EmptyState icon="shield-checkmark-outline" title={t('noReports')} />}
+      empty={
+        <EmptyState
+          icon="shield-checkmark-outline"
+          title={t('noReports')}
+          detail={t('noReportsDetail')}
+          action={{ label: t('addFoundation'), onPress: () => navigation.navigate('AddFoundation') }}
+        />
+      }
     />
   );
 }

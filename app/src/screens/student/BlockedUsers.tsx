@@ -53,7 +53,9 @@ export default function BlockedUsers(): ReactElement {
         renderItem: ({ item }) => <BlockedRow block={item} onLifted={blocks.refresh} />,
         onEndReached: blocks.loadMore,
         ListEmptyComponent: (
-          <QueryState query={blocks}>{() => <EmptyState icon="ban-outline" title={t('noBlocks')} />}</QueryState>
+          <QueryState query={blocks}>
+            {() => <EmptyState icon="ban-outline" title={t('noBlocks')} detail={t('noBlocksDetail')} />}
+          </QueryState>
         ),
       }}
     />
