@@ -125,7 +125,7 @@ const columns = StyleSheet.create({
   applicant: { flex: 3 },
   university: { flex: 3 },
   gpa: { width: 80, textAlign: 'right' },
-  income: { width: 84, textAlign: 'right' },
+  income: { width: 104, textAlign: 'right' },
   submitted: { width: 84, textAlign: 'right' },
   status: { width: 116, marginLeft: space.sm },
 });
@@ -165,6 +165,12 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   name: { flexShrink: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    maxWidth: 280,
+  },
   number: { fontVariant: ['tabular-nums'] },
 });
