@@ -85,6 +85,7 @@ export const applicationForm: Record<string, Stop> = {
     await ui.shot('camera-denied', 'documents.cameraDeniedBrowser');
     await ui.page.route('**/applications/*/documents', (route) => route.fulfill({ status: 500 }));
     await choose(ui, ui.page.getByRole('dialog'), await samplePdf());
+    await expect(ui.page.getByRole('dialog')).toBeHidden();
     await expect(ui.control('common.retry', slot)).toBeVisible();
     await ui.shot('upload-failed');
     await ui.offline('step-5-offline');
