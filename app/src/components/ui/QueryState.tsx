@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors } from '@/constants/theme';
 import { useOnline } from '@/hooks/useOnline';
 import { useCommonText } from '@/i18n/common';
 import { Banner } from './Banner';
+import { Spinner } from './Spinner';
 
 interface QueryStateProps<Data> {
   query: { data: Data | undefined; error?: { message: string } | null; refresh: () => unknown };
@@ -27,7 +26,5 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>): Re
       />
     );
   if (query.error) return <Banner tone="danger" title={t('loadFailed')} message={query.error.message} action={retry} />;
-  return <ActivityIndicator aria-label={t('loading')} color={colors.teal} size="large" style={styles.spinner} />;
+  return <Spinner />;
 }
-
-const styles = StyleSheet.create({ spinner: { paddingVertical: 56 } });
