@@ -57,7 +57,9 @@ export default function Foundations(): ReactElement {
       action={{ label: t('showAll'), onPress: showAll }}
     />
   ) : (
-    <QueryState query={query}>{() => <EmptyState icon="business-outline" title={t('noFoundations')} />}</QueryState>
+    <QueryState query={query}>
+      {() => <EmptyState icon="business-outline" title={t('noFoundations')} detail={t('noFoundationsDetail')} />}
+    </QueryState>
   );
 
   const list: ComponentPropsWithRef<typeof FlatList<Listing>> = {
