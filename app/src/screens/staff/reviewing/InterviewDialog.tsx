@@ -82,7 +82,7 @@ export function InterviewDialog({ applicationId, name, interview, onClose }: Int
           message={t('moveEffect')}
         />
       )}
-      <FieldRow least={160}>
+      <FieldRow least={180}>
         <DateField
           label={t('date')}
           min={today}
