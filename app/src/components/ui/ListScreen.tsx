@@ -18,8 +18,8 @@ export function ListScreen<Item>({ list, onRefresh, children, ...frame }: ListSc
   return (
     <ScreenFrame {...frame}>
       <FlatList
-        // When every control is in the footer, a keyboard has no other way to scroll the list.
-        tabIndex={frame.footer ? 0 : undefined}
+        // When the list is empty, or its controls are in the footer, a keyboard has no other way to scroll it.
+        tabIndex={frame.footer || !list.data?.length ? 0 : undefined}
         windowSize={listWindow}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

@@ -66,7 +66,7 @@ export default function Foundations(): ReactElement {
     ref: listRef,
     testID: 'directory',
     data: listings,
-    // Each keystroke redraws the mounted rows, and the default keeps 21 screens of them.
+    // Fewer than other lists, since each keystroke redraws the mounted rows.
     windowSize: 3,
     // Rows hold no state, and refilling them on a keystroke is cheaper than mounting new ones.
     keyExtractor: (_, index) => String(index),
