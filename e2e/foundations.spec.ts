@@ -167,7 +167,7 @@ test('a save over a colleague’s wording is stopped once, and shows theirs', as
   const { foundation, staff } = await demo.foundation();
   const params = { id: foundation.id };
   await signIn(page, staff);
-  await tab(page, 'Foundation').click();
+  await tab(page, 'Info').click();
   await fill(page, { About: 'Benim metnim' });
   await staff.api.updateFoundation({ params, body: { about: 'Onun metni', address: 'Kadıköy' } });
   await button(page, 'Save').click();
@@ -200,7 +200,7 @@ test('staff edit and preview their page, are asked before leaving it unsaved, an
   const { foundation, staff } = await demo.foundation();
   const saved = () => staff.api.getFoundation({ params: { id: foundation.id } });
   await signIn(page, staff);
-  await tab(page, 'Foundation').click();
+  await tab(page, 'Info').click();
   await fill(page, { About: 'Kırk yıldır burs veriyoruz.', Website: 'vakif example' });
   await button(page, 'Preview').click();
   await expect(page.getByRole('dialog')).toContainText('Kırk yıldır burs veriyoruz.');
@@ -239,7 +239,7 @@ test('a colleague is invited, joins and is removed', async ({ page, demo }) => {
   const { staff } = await demo.foundation();
   const email = `new-${staff.email}`;
   await signIn(page, staff);
-  await tab(page, 'Foundation').click();
+  await tab(page, 'Info').click();
   await tab(page, 'Colleagues').click();
   await fill(page, { 'Colleague’s e-mail': ` ${email.toUpperCase()} ` });
   await button(page, 'Send invitation').click();

@@ -12,7 +12,7 @@ export const useShellText = defineText('shell', {
     Agenda: 'Agenda',
     Periods: 'Periods',
     Announcements: 'Announcements',
-    FoundationInfo: 'Foundation',
+    FoundationInfo: 'Info',
     Reports: 'Reports',
     AddFoundation: 'Add foundation',
     student: 'Student',
